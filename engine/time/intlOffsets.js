@@ -1,0 +1,81 @@
+// UTC offsets from the device's Intl data. Each Intl call is slow on Hermes, so results are cached.
+import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
+import { listZoneAliases } from './renamedZones';
+
+/** Prints month, day, year, hour, minute, second. iOS misreports `timeZoneName`, so it is unused. */
+const NUMERIC_FIELDS = {
+  year: 'numeric',
+  month: 'numeric',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: 'numeric',
+  second: 'numeric',
+  hour12: false,
+};
+const HOURS_PER_DAY = 24;
+
+/** Since 1970, no zone has left an offset and returned to it within this interval. */
+const SAMPLE_INTERVAL_MS = 6 * millisecondsInDay;
+const MAX_CACHED_SAMPLES = 2000;
+const MAX_CACHED_FORMATTERS = 32;
+
+const formatterCache = new Map();
+const sampleCache = new Map();
+
+function getOrCompute({ cache, maxSize, key }, computeValue) {
+  if (!cache.has(key)) {
+    if (cache.size >= maxSize) cache.clear();
+    cache.set(key, computeValue());
+  }
+  return cache.get(key);
+}
+
+function createFormatter(zoneName) {
+  for (const timeZone of listZoneAliases(zoneName)) {
+    try {
+      return new Intl.DateTimeFormat('en-US', { ...NUMERIC_FIELDS, timeZone });
+    } catch {
+      // Intl rejected this name and may accept the next alias.
+    }
+  }
+  return null;
+}
+
+/** Returns the cached formatter for `zoneName`, or null if Intl does not know the zone. */
+export function findZoneFormatter(zoneName) {
+  // Intl would substitute the device's zone for an undefined name.
+  if (!zoneName) return null;
+  const cacheEntry = { cache: formatterCache, maxSize: MAX_CACHED_FORMATTERS, key: zoneName };
+  return getOrCompute(cacheEntry, () => createFormatter(zoneName));
+}
+
+function computeOffsetMs(zoneName, instantMs) {
+  const formatter = findZoneFormatter(zoneName);
+  if (!formatter) throw new RangeError(`Unknown zoneName "${zoneName}"`);
+
+  const wholeSecondMs = Math.floor(instantMs / millisecondsInSecond) * millisecondsInSecond;
+  const localText = formatter.format(wholeSecondMs);
+  const [month, day, year, hour, minute, second] = (localText.match(/\d+/g) ?? []).map(Number);
+  // Midnight can print as hour 24 of the day that it begins.
+  const localMs = Date.UTC(year, month - 1, day, hour % HOURS_PER_DAY, minute, second);
+  const offsetMs = localMs - wholeSecondMs;
+  if (Number.isNaN(offsetMs) || Math.abs(offsetMs) >= millisecondsInDay) {
+    throw new RangeError(`Cannot parse Intl output "${localText}" for zoneName "${zoneName}"`);
+  }
+  return offsetMs;
+}
+
+function getSampleOffsetMs(zoneName, sampleIndex) {
+  const key = `${zoneName} ${sampleIndex}`;
+  return getOrCompute({ cache: sampleCache, maxSize: MAX_CACHED_SAMPLES, key }, () =>
+    computeOffsetMs(zoneName, sampleIndex * SAMPLE_INTERVAL_MS),
+  );
+}
+
+/** Returns local time minus UTC at `instantMs` (1970 or later). Throws for an unknown zone. */
+export function getIntlOffsetMs(zoneName, instantMs) {
+  const sampleIndex = Math.floor(instantMs / SAMPLE_INTERVAL_MS);
+  const offsetBeforeMs = getSampleOffsetMs(zoneName, sampleIndex);
+  const offsetAfterMs = getSampleOffsetMs(zoneName, sampleIndex + 1);
+  return offsetBeforeMs === offsetAfterMs ? offsetBeforeMs : computeOffsetMs(zoneName, instantMs);
+}
