@@ -1,9 +1,9 @@
 import { ADVICE_TABLE } from '../../content/adviceTable';
 import { ASPECTS, getPolarity, getSpeedClass } from '../transits/aspects';
 import { getAreaHouse } from './focusAreas';
-import { selectByDay } from './rotation';
+import { selectCyclically } from './rotation';
 
-/** For each item of a list, in order: how many of the strongest hits of its class it rotates among. */
+/** The items of a list, in order. Each rotates among its class's strongest `candidateCount` hits. */
 const ADVICE_SLOTS = [
   { speedClass: 'lunar', candidateCount: 1 },
   { speedClass: 'fast', candidateCount: 3 },
@@ -19,13 +19,18 @@ function getTableKey(hit) {
 }
 
 /**
- * Rotates among the distinct table keys of `candidates`. The keys are sorted, so that the cycle
- * is undisturbed when the hits swap ranks from one day to the next.
+ * Returns `{ text, rank }`, cycling through every line of `candidates` before any repeats.
+ * The variant advances daily, so that no line equals the previous day's, and each pass through the
+ * variants starts one table key later. Keys are sorted, so that a swap of ranks changes nothing.
  */
-function selectHit(candidates, dayNumber) {
+function selectLine(candidates, dayNumber) {
   const keys = [...new Set(candidates.map(getTableKey))].sort();
-  const selectedKey = selectByDay(keys, dayNumber);
-  return candidates.find((hit) => getTableKey(hit) === selectedKey);
+  const variantCount = getVariants(candidates[0]).length;
+  const passIndex = Math.floor(dayNumber / variantCount);
+  const variantIndex = dayNumber - passIndex * variantCount;
+  const selectedKey = selectCyclically(keys, passIndex + variantIndex);
+  const hit = candidates.find((candidate) => getTableKey(candidate) === selectedKey);
+  return { text: getVariants(hit)[variantIndex], rank: hit.rank };
 }
 
 /**
@@ -39,9 +44,6 @@ export function selectAdvice({ hits, polarity, dayNumber }) {
         (hit) => getPolarity(hit) === polarity && getSpeedClass(hit.transitBody) === speedClass,
       )
       .slice(0, candidateCount);
-    if (candidates.length === 0) return [];
-
-    const hit = selectHit(candidates, dayNumber);
-    return [{ text: selectByDay(getVariants(hit), dayNumber), rank: hit.rank }];
+    return candidates.length > 0 ? [selectLine(candidates, dayNumber)] : [];
   });
 }

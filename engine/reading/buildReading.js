@@ -7,7 +7,7 @@ import { findTransitHits } from '../transits/transitHits';
 import { getSign } from '../zodiac';
 import { selectAdvice } from './advice';
 import { selectFocus } from './focus';
-import { getDayNumber, selectByDay } from './rotation';
+import { getDayNumber, selectCyclically } from './rotation';
 import { getTransitText } from './transitText';
 import { computeVibe } from './vibe';
 
@@ -21,7 +21,7 @@ export function buildReading({ natalChart, date, zoneName }) {
   const hits = findTransitHits({ natalChart, instantUtc });
   const moonSign = getSign(getPosition('Moon', parseInstant(instantUtc)).longitude);
   const { vibeScore, vibeSum } = computeVibe(hits);
-  const { line, toneWord } = selectByDay(vibeTable[vibeScore][moonSign], dayNumber);
+  const { line, toneWord } = selectCyclically(vibeTable[vibeScore][moonSign], dayNumber);
   const doAdvice = selectAdvice({ hits, polarity: 1, dayNumber });
   const avoidAdvice = selectAdvice({ hits, polarity: -1, dayNumber });
   return {

@@ -3,7 +3,7 @@ import { FOCUS_TABLE } from '../../content/focusTable';
 import { findNatalPoint } from '../chart/natalChart';
 import { ASPECTS } from '../transits/aspects';
 import { FOCUS_AREAS, getAreaHouse } from './focusAreas';
-import { selectByDay } from './rotation';
+import { selectCyclically } from './rotation';
 
 /**
  * A top hit can last for months, so its own sentence recurs at this interval and the house's fill
@@ -15,7 +15,7 @@ function selectFocusText({ topHit, areaHouse, dayNumber }) {
   if (topHit && dayNumber % TRANSIT_SENTENCE_INTERVAL_DAYS === 0) {
     return FOCUS_TABLE[topHit.transitBody][ASPECTS[topHit.aspect].group][areaHouse];
   }
-  return selectByDay(focusRotation[areaHouse], dayNumber);
+  return selectCyclically(focusRotation[areaHouse], dayNumber);
 }
 
 /** Returns `{ focusArea, focusHouse, focusText }` for `topHit`, or without one for the natal Sun. */

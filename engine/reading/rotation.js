@@ -7,7 +7,7 @@ export function getDayNumber(date) {
   return countDaysBetween(EPOCH_DATE, date);
 }
 
-/** Cycles through `items`, so that consecutive day numbers never select the same index. */
-export function selectByDay(items, dayNumber) {
-  return items[((dayNumber % items.length) + items.length) % items.length];
+/** Returns the item at `index` modulo the length of `items`. `index` may be negative. */
+export function selectCyclically(items, index) {
+  return items[((index % items.length) + items.length) % items.length];
 }
