@@ -12,14 +12,14 @@ const CLOCK_PATTERN = /^(\d{1,2})(?::| ?h ?)([0-5]\d)(?::([0-5]\d))?$/;
 /** ISO 8601's hhmm: four digits after a sign, or with a leading zero. */
 const COMPACT_CLOCK_PATTERN = /^([+-] ?\d\d|0\d)(\d\d)$/;
 /** 5, 5.5 or 5.5 hours. */
-const HOURS_PATTERN = /^(\d{1,2})(?:\.(\d{0,2}))? ?(h|hrs?|hours?)?$/;
+const HOURS_PATTERN = /^(\d{1,2})(?:\.(\d+))? ?(h|hrs?|hours?)?$/;
 /** 240, 44.5 or 240 min. */
 const MINUTES_PATTERN = new RegExp(`^(${DECIMAL_SOURCE}) ?(m|mins?|minutes?)?$`);
 /** 053 is more probably an incomplete 0530 than a count of minutes. */
 const ZERO_PADDED_PATTERN = /^0\d\d/;
 
 /** "5.30" and "5.45" are common spellings of 5:30 and 5:45. Any other fraction is ambiguous. */
-const MINUTES_BY_HOUR_FRACTION = { '00': 0, 25: 15, 30: 30, 45: 45, 50: 30, 75: 45 };
+const MINUTES_BY_HOUR_FRACTION = { 0: 0, '00': 0, 25: 15, 30: 30, 45: 45, 5: 30, 50: 30, 75: 45 };
 
 function parseClock(unsignedText) {
   const match = unsignedText.match(CLOCK_PATTERN);
@@ -29,9 +29,9 @@ function parseClock(unsignedText) {
 }
 
 function parseHours(unsignedText, hasUtcPrefix) {
-  const [, hours, fraction = '', unit] = unsignedText.match(HOURS_PATTERN) ?? [];
+  const [, hours, fraction = '0', unit] = unsignedText.match(HOURS_PATTERN) ?? [];
   if (!hours || !(unit || hasUtcPrefix)) return null;
-  const minutes = MINUTES_BY_HOUR_FRACTION[fraction.padEnd(2, '0')];
+  const minutes = MINUTES_BY_HOUR_FRACTION[fraction];
   if (minutes === undefined) return { errorCode: 'malformed' };
   return { value: Number(hours) * minutesInHour + minutes };
 }
