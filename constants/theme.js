@@ -9,6 +9,7 @@ export function applyOpacity(color, opacity) {
 export const COLORS = {
   ...palette,
   border: applyOpacity(palette.gold, 0.17),
+  borderField: applyOpacity(palette.gold, 0.28),
   borderStrong: applyOpacity(palette.gold, 0.42),
   divider: applyOpacity(palette.text, 0.08),
   track: applyOpacity(palette.text, 0.12),
@@ -20,6 +21,8 @@ export const GRADIENTS = {
   surface: [palette.surfaceStart, palette.surfaceEnd],
   hero: [palette.heroStart, palette.heroEnd],
   gold: [palette.goldLight, palette.gold, palette.goldDark],
+  medallion: [palette.goldPale, palette.gold, palette.goldDark],
+  destructive: [palette.rose, palette.rose],
   progress: [palette.violet, palette.goldLight],
 };
 
@@ -38,9 +41,9 @@ export const RADII = { badge: 11, control: 16, card: 22, pill: 999 };
 
 export const SIZES = { touchTarget: 44, button: 54, maxContentWidth: 680 };
 
-export const TAB_BAR = { height: 68, radius: 30, margin: 14, medallion: 56, medallionOffset: 20 };
+export const TAB_BAR = { height: 68, radius: 30, margin: 14, medallion: 56, medallionOffset: 26 };
 
-export const MOTION = { staggerMs: 60, entranceMs: 320, pressedScale: 0.97 };
+export const MOTION = { staggerMs: 60, entranceMs: 320, pressMs: 110, pressedScale: 0.97 };
 
 export const FONTS = {
   heading: 'Fraunces_400Regular',
@@ -67,3 +70,6 @@ export const TEXT_VARIANTS = {
     textTransform: 'uppercase',
   },
 };
+
+/** How far the system's text size may enlarge each kind of text. */
+export const MAX_FONT_SCALES = { body: 2, heading: 1.5, dense: 1.15 };

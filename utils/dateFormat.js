@@ -1,0 +1,70 @@
+import { UTCDateMini } from '@date-fns/utc/date/mini';
+import { lightFormat } from 'date-fns/lightFormat';
+import { countDaysBetween } from '../engine/time/calendar';
+import { getLocalDate, getLocalTime } from '../engine/time/zonedTime';
+
+const OPTIONS_BY_STYLE = {
+  full: { weekday: 'long', month: 'long', day: 'numeric' },
+  fullWithYear: { weekday: 'long', month: 'long', day: 'numeric', year: 'numeric' },
+  long: { month: 'long', day: 'numeric', year: 'numeric' },
+  short: { month: 'short', day: 'numeric' },
+  shortWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
+  month: { month: 'long' },
+  monthShort: { month: 'short' },
+  monthWithYear: { month: 'long', year: 'numeric' },
+  weekday: { weekday: 'long' },
+  weekdayShort: { weekday: 'short' },
+};
+
+/** Within half a year of today, a day and month name one date without doubt. */
+const MAX_DAYS_WITHOUT_YEAR = 180;
+
+const RELATIVE_DAY_NAMES = ['today', 'tomorrow'];
+
+/** Constructing a formatter is slow on Hermes. The key is the language tag and the style. */
+const formatterCache = new Map();
+
+function getFormatter(languageTag, style) {
+  const key = `${languageTag} ${style}`;
+  if (!formatterCache.has(key)) {
+    const options = { ...OPTIONS_BY_STYLE[style], calendar: 'gregory', timeZone: 'UTC' };
+    formatterCache.set(key, new Intl.DateTimeFormat(languageTag, options));
+  }
+  return formatterCache.get(key);
+}
+
+export function getDayOfMonth(date) {
+  return Number(date.split('-')[2]);
+}
+
+/** Returns functions that format dates, times and instants by the device's settings. */
+export function createDateFormat({ languageTag, uses24HourClock, zoneName, today }) {
+  const formatDate = (date, style) =>
+    getFormatter(languageTag, style).format(new Date(`${date}T12:00:00Z`));
+
+  /** Formats `date` in the 'short' or 'full' style, adding the year when it is far from today. */
+  function formatNearbyDate(date, style = 'short') {
+    const isDistant = Math.abs(countDaysBetween(today, date)) > MAX_DAYS_WITHOUT_YEAR;
+    return formatDate(date, isDistant ? `${style}WithYear` : style);
+  }
+
+  const formatTime = (time) =>
+    uses24HourClock ? time : lightFormat(new UTCDateMini(`2000-01-01T${time}:00Z`), 'h:mm a');
+
+  const getInstantDate = (instantUtc) => getLocalDate({ instantUtc, zoneName });
+
+  return {
+    formatDate,
+    formatNearbyDate,
+    formatTime,
+    getInstantDate,
+    formatInstantDate: (instantUtc) => formatNearbyDate(getInstantDate(instantUtc)),
+    formatInstantTime: (instantUtc) => formatTime(getLocalTime({ instantUtc, zoneName })),
+
+    /** Returns 'today', 'tomorrow' or a phrase such as 'on Apr 1'. */
+    formatUpcomingDay(instantUtc) {
+      const date = getInstantDate(instantUtc);
+      return RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ?? `on ${formatNearbyDate(date)}`;
+    },
+  };
+}
