@@ -1,0 +1,1 @@
+export { BrokenLinkScreen as default } from '../components/shell/BrokenLinkScreen';

@@ -1,0 +1,41 @@
+import { Children, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import { MOTION, SPACING } from '../../constants/theme';
+
+/** Content is legible from the first frame, so the animation never delays it. */
+const START_OPACITY = 0.45;
+const START_OFFSET = 12;
+
+function FadeUp({ index, children }) {
+  const progress = useSharedValue(0);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: START_OPACITY + (1 - START_OPACITY) * progress.get(),
+    transform: [{ translateY: START_OFFSET * (1 - progress.get()) }],
+  }));
+
+  useEffect(() => {
+    const animation = withTiming(1, { duration: MOTION.entranceMs });
+    progress.set(withDelay(index * MOTION.staggerMs, animation));
+  }, [index, progress]);
+
+  return <Animated.View style={[styles.section, animatedStyle]}>{children}</Animated.View>;
+}
+
+/** Fades its children up one after another. Reanimated skips this under reduced motion. */
+export function FadeUpGroup({ children }) {
+  return Children.toArray(children).map((child, index) => (
+    <FadeUp key={child.key} index={index}>
+      {child}
+    </FadeUp>
+  ));
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.md },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import GLOSSARY from '../../content/glossary.json';
+import { ASPECTS } from '../../engine/transits/aspects';
+import { getAspectColor } from '../../utils/astrologyColors';
+import { Heading, Paragraph } from '../ui/AppText';
+import { Divider } from '../ui/Card';
+import { Glyph } from '../ui/Glyph';
+import { Row } from '../ui/Row';
+
+/** The definitions of `termKeys`, or of the whole glossary. */
+export function TermList({ termKeys = Object.keys(GLOSSARY) }) {
+  return termKeys.map((termKey, index) => (
+    <View key={termKey}>
+      {index > 0 && <Divider />}
+      <View style={styles.term}>
+        <Row>
+          {termKey in ASPECTS && <Glyph name={termKey} color={getAspectColor(termKey)} />}
+          <Heading variant="subheading">{GLOSSARY[termKey].term}</Heading>
+        </Row>
+        <Paragraph>{GLOSSARY[termKey].definition}</Paragraph>
+      </View>
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  term: { gap: SPACING.xs, paddingVertical: SPACING.md },
+});

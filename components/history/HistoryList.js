@@ -1,0 +1,58 @@
+import { useScrollToTop } from 'expo-router';
+import { useMemo, useRef } from 'react';
+import { getWindowStartDate, HISTORY_DAY_COUNT } from '../../engine/reading/limits';
+import { getMonthStart } from '../../engine/time/calendar';
+import { useJournalStore, useReadingStore, useToday } from '../../hooks/useStores';
+import { openToday } from '../shell/navigation';
+import { ListContent } from '../ui/Screen';
+import { StateMessage } from '../ui/StateMessage';
+import { HistoryHeader } from './HistoryHeader';
+import { HistoryRow } from './HistoryRow';
+
+function isSameMonth(summary, neighbor) {
+  return neighbor !== undefined && getMonthStart(summary.date) === getMonthStart(neighbor.date);
+}
+
+export function HistoryList() {
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  const readingQueries = useReadingStore((state) => state.queries);
+  const journalQueries = useJournalStore((state) => state.queries);
+  const startDate = getWindowStartDate(useToday(), HISTORY_DAY_COUNT);
+  const summaries = useMemo(
+    () => readingQueries.listSummaries(startDate),
+    [readingQueries, startDate],
+  );
+  const entryDates = useMemo(
+    () => journalQueries.listEntryDates(startDate),
+    [journalQueries, startDate],
+  );
+
+  const renderRow = ({ item: summary, index }) => (
+    <HistoryRow
+      summary={summary}
+      hasEntry={entryDates.includes(summary.date)}
+      isFirstOfMonth={!isSameMonth(summary, summaries[index - 1])}
+      isLastOfMonth={!isSameMonth(summary, summaries[index + 1])}
+    />
+  );
+
+  return (
+    <ListContent
+      ref={listRef}
+      hasTabBar
+      data={summaries}
+      keyExtractor={(summary) => summary.date}
+      renderItem={renderRow}
+      ListHeaderComponent={<HistoryHeader summaries={summaries} />}
+      ListEmptyComponent={
+        <StateMessage
+          title="No readings yet"
+          message="Your readings will collect here from your first day."
+          actionLabel="Open Today"
+          onAction={openToday}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { formatHouse } from '../../utils/chartFormat';
+import { capitalizeText } from '../../utils/textFormat';
+import { TransitPeriod } from '../transits/TransitPeriod';
+import { Caption, Heading, Overline, Paragraph } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Row';
+
+export function FocusCard({ day }) {
+  const { focusArea, focusHouse, focusText, hits } = day.reading;
+  return (
+    <Card>
+      <View>
+        <Row isSpread>
+          <Overline role="heading">Focus</Overline>
+          <Caption>{formatHouse(focusHouse)}</Caption>
+        </Row>
+        <Heading>{capitalizeText(focusArea)}</Heading>
+      </View>
+      <Paragraph>{focusText}</Paragraph>
+      {hits.length > 0 && <TransitPeriod hit={hits[0]} day={day} />}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+
+const OverlayCountContext = createContext(null);
+
+/** Shows overlays above `children`, and hides `children` from screen readers while one is open. */
+export function OverlayHost({ children }) {
+  const [overlayCount, setOverlayCount] = useState(0);
+  return (
+    <OverlayCountContext value={setOverlayCount}>
+      <Portal.Host>
+        <View aria-hidden={overlayCount > 0} collapsable={false} style={styles.content}>
+          {children}
+        </View>
+      </Portal.Host>
+    </OverlayCountContext>
+  );
+}
+
+/** Renders a dialog or a sheet in the nearest host, with the keyboard closed. */
+export function Overlay({ children }) {
+  const setOverlayCount = useContext(OverlayCountContext);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    setOverlayCount((count) => count + 1);
+    return () => setOverlayCount((count) => count - 1);
+  }, [setOverlayCount]);
+
+  return <Portal>{children}</Portal>;
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { Image, StyleSheet, View } from 'react-native';
+import markImage from '../../assets/brand/mark.png';
+import { SPACING } from '../../constants/theme';
+import { Heading, Paragraph } from './AppText';
+import { Button } from './Button';
+
+export const CALCULATION_FAILURE_TITLE = "Could not compute today's sky";
+
+/** An empty or error state: the emblem, a title, one sentence and one action. */
+export function StateMessage({ title, message, actionLabel, onAction, children }) {
+  return (
+    <View style={styles.container}>
+      <Image aria-hidden source={markImage} style={styles.emblem} />
+      <Heading isCentered>{title}</Heading>
+      <Paragraph isCentered style={styles.message}>
+        {message}
+      </Paragraph>
+      <View style={styles.actions}>
+        <Button label={actionLabel} onPress={onAction} />
+        {children}
+      </View>
+    </View>
+  );
+}
+
+export function CalculationFailure({ onRetry }) {
+  return (
+    <StateMessage
+      title={CALCULATION_FAILURE_TITLE}
+      message="Nothing was saved, and your chart and past readings are safe."
+      actionLabel="Retry"
+      onAction={onRetry}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.lg,
+  },
+  emblem: { width: 112, height: 112, marginBottom: SPACING.sm },
+  message: { maxWidth: 320 },
+  actions: { minWidth: 220, maxWidth: '100%', marginTop: SPACING.lg, gap: SPACING.sm },
+});

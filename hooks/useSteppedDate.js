@@ -1,0 +1,18 @@
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useServices } from './useServices';
+
+/**
+ * Holds the date that Today's stepper shows. It returns to `today` when the Today tab is pressed
+ * or the app leaves the foreground, so that the app never reopens on another day's reading.
+ */
+export function useSteppedDate(today) {
+  const { appState } = useServices();
+  const navigation = useNavigation();
+  const [date, setDate] = useState(today);
+
+  useEffect(() => navigation.addListener('tabPress', () => setDate(today)), [navigation, today]);
+  useEffect(() => appState.subscribe(() => setDate(today)), [appState, today]);
+
+  return [date, setDate];
+}
