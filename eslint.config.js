@@ -1,6 +1,6 @@
+const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const jestPlugin = require('eslint-plugin-jest');
-const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 /** Directories from the top layer down. A directory imports only from those after it. */
@@ -49,7 +49,7 @@ const missingHermesProperties = [
 const CLOCK_MESSAGE = 'Read the current time from the clock service.';
 
 module.exports = defineConfig([
-  { ignores: ['build/', 'coverage/', 'ios/', 'android/', '**/.expo/'] },
+  { ignores: ['build/', 'dev/dist/', 'coverage/', 'ios/', 'android/', '**/.expo/'] },
   expoConfig,
   {
     rules: {

@@ -1,0 +1,3 @@
+const { runExpo } = require('./expoCli');
+
+runExpo(['export', '--platform', 'web', '--output-dir', 'dist']);
