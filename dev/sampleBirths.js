@@ -46,12 +46,12 @@ export const SAMPLE_BIRTHS = {
     ...NEW_YORK,
     label: 'A sample label that fills all sixty characters of this field',
     birthDate: '1989-11-28',
-    birthTime: '07:30',
+    birthTime: '07:50',
     placeName:
-      'United Townships of Dysart, Dudley, Harcourt, Guilford, Harburn, Bruton, Havelock, Eyre and Clyde, Ontario, Canada',
-    latitude: 45.2,
-    longitude: -78.42,
-    zoneName: 'America/Toronto',
-    utcOffsetMinutes: -300,
+      'Sv. Trojica v Slov. Goricah, Municipality of Sveta Trojica v Slovenskih Goricah, Slovenia',
+    latitude: 46.577,
+    longitude: 15.877,
+    zoneName: 'Europe/Ljubljana',
+    utcOffsetMinutes: 60,
   },
 };
