@@ -3,7 +3,7 @@ const MAX_ITERATION_COUNT = 100;
 /**
  * Returns the argument in [`start`, `end`] at which the continuous function `evaluate` is zero,
  * to within `tolerance`. The values at `start` and `end` must not have the same sign.
- * Uses the Illinois variant of false position, which keeps the root bracketed.
+ * Uses the Pegasus variant of false position, which keeps the root bracketed.
  */
 export function findRoot(evaluate, { start, end, tolerance }) {
   let bound = start;
@@ -24,7 +24,8 @@ export function findRoot(evaluate, { start, end, tolerance }) {
       bound = estimate;
       boundValue = estimateValue;
     } else {
-      boundValue /= 2;
+      // The bound stays, so shrink its value to pull the next estimate toward it.
+      boundValue *= estimateValue / (estimateValue + nextValue);
     }
     estimate += step;
     estimateValue = nextValue;

@@ -1,14 +1,14 @@
-/** Measures how often readings repeat themselves, and exits with 1 if a figure misses its target. */
+/** Measures how often readings repeat, and exits with 1 if a figure misses its target. */
 import * as fc from 'fast-check';
 import { computeNatalChart } from '../engine/chart/natalChart';
 import { buildReading } from '../engine/reading/buildReading';
+import { WEEK_DAY_COUNT } from '../engine/reading/limits';
 import { listDates } from '../engine/time/calendar';
 import { birthArbitrary, zoneNameArbitrary } from '../test/fixtures/birthArbitraries';
 
 const SEED = 1;
 const CHART_COUNT = 50;
 const DATES = listDates('2027-02-01', 60);
-const WEEK_DAY_COUNT = 7;
 const MONTH_DAY_COUNT = 30;
 
 const listAdviceLines = (reading) => [...reading.doItems, ...reading.avoidItems];

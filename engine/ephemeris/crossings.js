@@ -11,7 +11,7 @@ function findArcCrossings({ startMs, endMs, startLongitude, endLongitude }, getL
     .filter((target) => isInArc(target.longitude, lower, upper))
     .map((target) => {
       const getOffset = (timeMs) => getSignedDifference(getLongitude(timeMs), target.longitude);
-      return { target, timeMs: findTime(getOffset, startMs, endMs), retrograde };
+      return { target, timeMs: findTime(getOffset, { startMs, endMs }), retrograde };
     });
 }
 

@@ -28,7 +28,10 @@ function computeLunation(type, monthIndex) {
       LUNATION_ANGLES[type],
     );
   const meanMs = getMeanTime(type, monthIndex);
-  const timeMs = findTime(getOffset, meanMs - MAX_DEVIATION_MS, meanMs + MAX_DEVIATION_MS);
+  const timeMs = findTime(getOffset, {
+    startMs: meanMs - MAX_DEVIATION_MS,
+    endMs: meanMs + MAX_DEVIATION_MS,
+  });
   return { type, body: 'Moon', timeMs, longitude: interpolateLongitude('Moon', timeMs) };
 }
 

@@ -24,7 +24,7 @@ export const SAMPLING = {
 
 export const MAX_CACHED_SAMPLES = 512;
 
-/** Returns `{ longitude, speed }` of `body` at a grid time, in degrees and degrees per day. */
+/** Returns `{ longitude, speed }` of `body` at `timeMs`, in degrees and degrees per day. */
 export const getSample = memoizeByBody(
   (body, timeMs) =>
     body === 'Moon' ? computeMoonMotion(timeMs) : computePlanetMotion(body, timeMs),

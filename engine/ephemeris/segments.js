@@ -13,7 +13,7 @@ function splitAtStation(cubic, startMs, endMs) {
   const getSpeed = (timeMs) => evaluateCubicSlope(cubic, timeMs - startMs);
   if (getSpeed(startMs) * getSpeed(endMs) >= 0) return [{ startMs, endMs }];
 
-  const stationMs = findTime(getSpeed, startMs, endMs);
+  const stationMs = findTime(getSpeed, { startMs, endMs });
   return [
     { startMs, endMs: stationMs },
     { startMs: stationMs, endMs },
@@ -50,7 +50,7 @@ export const getSegment = memoizeByBody((body, index) => {
   return { getLongitude, arcs };
 }, MAX_CACHED_SAMPLES);
 
-/** Returns the longitude that searches use, in [0, 360) degrees and within 5″ of `getPosition`. */
+/** Returns the longitude that searches use, in [0, 360) degrees and within 4″ of `getPosition`. */
 export function interpolateLongitude(body, timeMs) {
   return getSegment(body, Math.floor(timeMs / getSegmentLengthMs(body))).getLongitude(timeMs);
 }

@@ -3,7 +3,7 @@ import { ASPECTS, getPolarity, getSpeedClass } from '../transits/aspects';
 import { getAreaHouse } from './focusAreas';
 import { selectCyclically } from './rotation';
 
-/** The items of a list, in order. Each rotates among its class's strongest `candidateCount` hits. */
+/** The items of a list, in order. Each rotates among its `candidateCount` strongest hits. */
 const ADVICE_SLOTS = [
   { speedClass: 'lunar', candidateCount: 1 },
   { speedClass: 'fast', candidateCount: 3 },

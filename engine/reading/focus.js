@@ -18,7 +18,7 @@ function selectFocusText({ topHit, areaHouse, dayNumber }) {
   return selectCyclically(focusRotation[areaHouse], dayNumber);
 }
 
-/** Returns `{ focusArea, focusHouse, focusText }` for `topHit`, or without one for the natal Sun. */
+/** Returns `{ focusArea, focusHouse, focusText }` for `topHit`, or else for the natal Sun. */
 export function selectFocus({ natalChart, topHit, dayNumber }) {
   const { body, house } = findNatalPoint(natalChart, topHit?.natalBody ?? 'Sun');
   const areaHouse = getAreaHouse({ natalBody: body, house });

@@ -1,7 +1,12 @@
-import { findEclipseAtLunation } from '../ephemeris/eclipses';
+import { isEclipse } from '../ephemeris/eclipses';
 import { findNextLunation } from '../ephemeris/lunations';
 import { getPosition } from '../ephemeris/positions';
-import { findNextStation, findPreviousStation, STATIONING_PLANETS } from '../ephemeris/stations';
+import {
+  findCurrentRetrograde,
+  findEarliestStation,
+  findNextStation,
+  STATIONING_PLANETS,
+} from '../ephemeris/stations';
 import { formatInstant, parseInstant } from '../instants';
 import { getDegreeInSign, getSign, PLANETS } from '../zodiac';
 import { createSkyEvent } from './skyEvents';
@@ -12,17 +17,16 @@ function describePlanet({ body, longitude }, retrogrades) {
     longitude,
     sign: getSign(longitude),
     degreeInSign: getDegreeInSign(longitude),
-    // Taken from the list, so that the two agree even in the millisecond of a station.
+    // Taken from the list, so that the two agree even at the moment of a station.
     retrograde: retrogrades.some((retrograde) => retrograde.body === body),
   };
 }
 
 function describeLunation(lunation) {
-  return { ...createSkyEvent(lunation), isEclipse: findEclipseAtLunation(lunation) !== null };
+  return { ...createSkyEvent(lunation), isEclipse: isEclipse(lunation) };
 }
 
-function describeRetrograde({ body, timeMs: endMs }, timeMs) {
-  const startMs = findPreviousStation(body, timeMs).timeMs;
+function describeRetrograde({ body, startMs, endMs }) {
   return { body, startUtc: formatInstant(startMs), endUtc: formatInstant(endMs) };
 }
 
@@ -40,16 +44,14 @@ function describeStation(station) {
  */
 export function computeSkyOverview({ instantUtc }) {
   const timeMs = parseInstant(instantUtc);
-  const nextStations = STATIONING_PLANETS.map((body) => findNextStation(body, timeMs));
-  const retrogrades = nextStations
-    .filter((station) => station.type === 'stationDirect')
-    .map((station) => describeRetrograde(station, timeMs));
-  const [earliestStation] = [...nextStations].sort((first, second) => first.timeMs - second.timeMs);
+  const retrogrades = STATIONING_PLANETS.map((body) => findCurrentRetrograde(body, timeMs))
+    .filter(Boolean)
+    .map(describeRetrograde);
   return {
     planets: PLANETS.map((body) => describePlanet(getPosition(body, timeMs), retrogrades)),
     nextNewMoon: describeLunation(findNextLunation('newMoon', timeMs)),
     nextFullMoon: describeLunation(findNextLunation('fullMoon', timeMs)),
     retrogrades,
-    nextStation: describeStation(earliestStation),
+    nextStation: describeStation(findEarliestStation(timeMs)),
   };
 }

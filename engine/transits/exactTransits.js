@@ -53,7 +53,7 @@ export function findExactTransitsOnDate({ natalChart, date, zoneName }) {
   return findExactTransits({ natalChart, ...getLocalDayBounds({ date, zoneName }) });
 }
 
-/** Returns the first transit with the highest bodyWeight × aspectWeight, or null if there is none. */
+/** Returns the first transit with the highest bodyWeight × aspectWeight, or null. */
 export function selectStrongestTransit(transits) {
   const maxWeight = Math.max(...transits.map(getTransitWeight));
   return transits.find((transit) => getTransitWeight(transit) === maxWeight) ?? null;

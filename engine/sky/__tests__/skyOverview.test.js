@@ -3,6 +3,7 @@ import { createTimeArbitrary } from '../../../test/fixtures/birthArbitraries';
 import { getPosition } from '../../ephemeris/positions';
 import { formatInstant } from '../../instants';
 import { PLANETS } from '../../zodiac';
+import { findSkyEvents } from '../skyEvents';
 import { computeSkyOverview } from '../skyOverview';
 
 // Expected dates are those in test/fixtures/sky-events.json.
@@ -88,4 +89,16 @@ test('lists exactly the planets whose speed is negative', () => {
       expect(retrogrades.map(({ body }) => body)).toEqual(expected);
     }),
   );
+});
+
+test('gives each station’s successor as the next station', () => {
+  const stations = findSkyEvents({
+    startUtc: '2026-01-01T00:00:00Z',
+    endUtc: '2029-01-01T00:00:00Z',
+    types: ['stationRetrograde', 'stationDirect'],
+  });
+
+  const nextStations = stations.map((station) => computeSkyOverview(station).nextStation);
+
+  expect(nextStations.slice(0, -1)).toMatchObject(stations.slice(1));
 });
