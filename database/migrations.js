@@ -97,6 +97,7 @@ export const MIGRATIONS = [
     dailyTime TEXT NOT NULL CHECK (dailyTime IS strftime('%H:%M', dailyTime)),
     skyAlerts INTEGER NOT NULL CHECK (skyAlerts IN (0, 1)),
     scheduledIds TEXT NOT NULL CHECK (json_type(scheduledIds) = 'array'),
+    scheduledZoneName TEXT,
     permissionDenied INTEGER NOT NULL CHECK (permissionDenied IN (0, 1)),
     offerAnswered INTEGER NOT NULL CHECK (offerAnswered IN (0, 1))
   ) STRICT;

@@ -8,6 +8,7 @@ export const DEFAULT_NOTIFICATION_PREFERENCES = {
   dailyTime: '08:00',
   skyAlerts: false,
   scheduledIds: [],
+  scheduledZoneName: null,
   permissionDenied: false,
   offerAnswered: false,
 };
@@ -18,6 +19,7 @@ const notificationTable = defineTable('NotificationPref', {
   dailyTime: SCALAR,
   skyAlerts: BOOLEAN,
   scheduledIds: JSON_ARRAY,
+  scheduledZoneName: SCALAR,
   permissionDenied: BOOLEAN,
   offerAnswered: BOOLEAN,
 });

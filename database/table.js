@@ -1,8 +1,19 @@
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
 const ROWS_PER_INSERT = 100;
 
+/** Captures a surrogate pair, or else matches NUL or an unpaired surrogate. */
+const PAIR_OR_UNSTORABLE_CHARACTER = /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
+const REPLACEMENT_CHARACTER = '\ufffd';
+
+/** expo-sqlite truncates a string at NUL, and UTF-8 cannot encode an unpaired surrogate. */
+function encodeScalar(value) {
+  return typeof value === 'string'
+    ? value.replace(PAIR_OR_UNSTORABLE_CHARACTER, (_, pair) => pair ?? REPLACEMENT_CHARACTER)
+    : value;
+}
+
 /** Column types: conversions between a record's field and the value that SQLite stores. */
-export const SCALAR = { encode: (value) => value, decode: (value) => value };
+export const SCALAR = { encode: encodeScalar, decode: (value) => value };
 export const BOOLEAN = { encode: Number, decode: Boolean };
 export const JSON_ARRAY = { encode: JSON.stringify, decode: JSON.parse };
 

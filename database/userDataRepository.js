@@ -28,7 +28,8 @@ function deleteAllRows(database) {
 
 /** Returns everything that is stored, apart from the state that belongs to this device. */
 export function readUserData(database) {
-  const { scheduledIds, permissionDenied, ...preferences } = readNotificationPreferences(database);
+  const { scheduledIds, scheduledZoneName, permissionDenied, ...preferences } =
+    readNotificationPreferences(database);
   return {
     profile: findProfile(database),
     charts: listCharts(database),

@@ -5,6 +5,7 @@ import {
   saveEntries,
   searchEntries,
 } from '../database/journalRepository';
+import { MAX_NOTE_LENGTH } from '../engine/journal/entries';
 
 /** The longest time that typed text stays unsaved. */
 const AUTOSAVE_DELAY_MS = 800;
@@ -31,7 +32,9 @@ export function createJournalStore({ services, database }) {
     reloadState: () => set(createInitialState(database)),
 
     editEntry({ date, mood, note }) {
-      const draft = { date, mood, note, updatedAt: Date.parse(services.clock.getNowUtc()) };
+      const updatedAt = Date.parse(services.clock.getNowUtc());
+      // A longer note would fail every later write of the drafts, or invalidate the backup file.
+      const draft = { date, mood, note: note.slice(0, MAX_NOTE_LENGTH), updatedAt };
       set({ draftsByDate: { ...get().draftsByDate, [date]: draft } });
       autosaveTimer ??= setTimeout(get().saveDrafts, AUTOSAVE_DELAY_MS);
     },

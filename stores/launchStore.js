@@ -5,7 +5,8 @@ import { startLifecycle } from './lifecycle';
 
 /**
  * Opens the database and creates the other stores. After `launchApp`, either `stores` is set, or
- * `failure` is 'newerSchema' or 'openFailed'.
+ * `failure` is 'newerSchema' or 'openFailed'. Once `stores` is set, `launchApp` and
+ * `resetDatabase` do nothing.
  */
 export function createLaunchStore(services) {
   let database = null;
@@ -16,6 +17,9 @@ export function createLaunchStore(services) {
     failure: null,
 
     launchApp() {
+      if (get().stores) {
+        return;
+      }
       try {
         database = connectToDatabase(services.openDatabase);
         const stores = createStores({ services, database });
@@ -37,6 +41,9 @@ export function createLaunchStore(services) {
 
     /** Deletes a database that cannot be opened, and launches with an empty one. */
     resetDatabase() {
+      if (get().stores) {
+        return;
+      }
       try {
         services.deleteDatabase();
       } catch {

@@ -49,6 +49,11 @@ export function startLifecycle({ services, stores }) {
 
   const unsubscribeFunctions = [
     clockStore.subscribe(saveTodayReading),
+    clockStore.subscribe((state, previousState) => {
+      if (state.zoneName !== previousState.zoneName) {
+        reminderStore.getState().renewNotifications();
+      }
+    }),
     profileStore.subscribe(saveTodayReading),
     lockStore.subscribe((state, previousState) => {
       if (state.isEnabled !== previousState.isEnabled) {

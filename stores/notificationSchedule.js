@@ -30,11 +30,13 @@ function listSkyAlerts(dailyTime, { nowUtc, today, zoneName }) {
 
 /**
  * Makes the pending notifications match `preferences` and returns their ids. An empty
- * `preferences.scheduledIds` rebuilds the schedule. Otherwise only the sky alerts are renewed,
- * because rescheduling an overdue daily reminder would move it to tomorrow.
+ * `preferences.scheduledIds` or a changed zone rebuilds the schedule. Otherwise only the sky alerts
+ * are renewed, because rescheduling an overdue daily reminder would move it to tomorrow.
  */
 export async function synchronizeNotifications({ notifier, preferences, clockState }) {
-  const { dailyEnabled, dailyTime, skyAlerts, scheduledIds: previousIds } = preferences;
+  const { dailyEnabled, dailyTime, skyAlerts, scheduledZoneName } = preferences;
+  // Android keeps the daily reminder's next alarm at the instant computed in the previous zone.
+  const previousIds = scheduledZoneName === clockState.zoneName ? preferences.scheduledIds : [];
   const alerts = skyAlerts ? listSkyAlerts(dailyTime, clockState) : [];
   const alertIds = alerts.map(({ id }) => id);
   const scheduledIds = dailyEnabled ? [DAILY_REMINDER_ID, ...alertIds] : alertIds;

@@ -19,7 +19,11 @@ const needsPermission = ({ dailyEnabled, skyAlerts }) => dailyEnabled || skyAler
  * Owns the notification preferences and the pending notifications. `pendingChanges` holds the
  * changes that are still queued, so that a switch moves as soon as it is pressed.
  */
-export function createReminderStore({ services: { notifier }, database, clockStore, enqueueTask }) {
+export function createReminderStore({ services, database, clockStore, enqueueTask }) {
+  const { notifier, systemSettings } = services;
+  /** The changes that failed to save, or null. The next update or renewal applies them. */
+  let unsavedChanges = null;
+
   return createStore((set, get) => {
     function savePreferences(changes) {
       const preferences = { ...get().preferences, ...changes };
@@ -27,7 +31,9 @@ export function createReminderStore({ services: { notifier }, database, clockSto
       set({ preferences });
     }
 
-    async function applyChanges(changes) {
+    async function applyChanges(newChanges) {
+      const changes = { ...unsavedChanges, ...newChanges };
+      unsavedChanges = changes;
       const isPermissionNeeded = needsPermission({ ...get().preferences, ...changes });
       if (!isPermissionNeeded) {
         savePreferences({ ...changes, scheduledIds: [] });
@@ -36,6 +42,7 @@ export function createReminderStore({ services: { notifier }, database, clockSto
       } else {
         savePreferences({ ...changes, ...DENIED_PREFERENCES });
       }
+      unsavedChanges = null;
     }
 
     async function applyPermissionStatus() {
@@ -48,21 +55,25 @@ export function createReminderStore({ services: { notifier }, database, clockSto
       }
     }
 
+    async function updateSchedule() {
+      const { preferences } = get();
+      const clockState = clockStore.getState();
+      const scheduledIds = await synchronizeNotifications({ notifier, preferences, clockState });
+      const scheduledZoneName = scheduledIds.length > 0 ? clockState.zoneName : null;
+      const isUnchanged =
+        shallow(scheduledIds, preferences.scheduledIds) &&
+        scheduledZoneName === preferences.scheduledZoneName;
+      if (!isUnchanged) {
+        savePreferences({ scheduledIds, scheduledZoneName });
+      }
+    }
+
     /** Queues `updateState`, followed by the scheduling that its result needs. Never rejects. */
     function enqueueUpdate(updateState) {
       return enqueueTask(async () => {
         try {
           await updateState();
-          const { preferences } = get();
-          const clockState = clockStore.getState();
-          const scheduledIds = await synchronizeNotifications({
-            notifier,
-            preferences,
-            clockState,
-          });
-          if (!shallow(scheduledIds, preferences.scheduledIds)) {
-            savePreferences({ scheduledIds });
-          }
+          await updateSchedule();
           set({ hasUpdateFailed: false });
         } catch {
           set({ hasUpdateFailed: true });
@@ -75,8 +86,10 @@ export function createReminderStore({ services: { notifier }, database, clockSto
       pendingChanges: {},
       hasUpdateFailed: false,
 
-      reloadState: () =>
-        set({ preferences: readNotificationPreferences(database), hasUpdateFailed: false }),
+      reloadState() {
+        unsavedChanges = null;
+        set({ preferences: readNotificationPreferences(database), hasUpdateFailed: false });
+      },
 
       /** Saves `changes`, asks for permission if it is needed, and rebuilds the schedule. */
       async updatePreferences(changes) {
@@ -89,8 +102,26 @@ export function createReminderStore({ services: { notifier }, database, clockSto
         }
       },
 
-      /** Rechecks the permission without prompting, and extends the sky alerts to 30 days. */
-      renewNotifications: () => enqueueUpdate(applyPermissionStatus),
+      /**
+       * Retries the changes that failed to save, or else rechecks the permission without prompting.
+       * Then extends the sky alerts to 30 days.
+       */
+      renewNotifications: () =>
+        enqueueUpdate(() => (unsavedChanges ? applyChanges({}) : applyPermissionStatus())),
+
+      /**
+       * Opens Android's "Alarms & reminders" screen. Existing alarms stay inexact after the user
+       * allows exact ones, so `scheduledIds` is cleared to make the next renewal rebuild them.
+       */
+      openExactAlarmSettings: () =>
+        enqueueTask(async () => {
+          try {
+            savePreferences({ scheduledIds: [] });
+            await systemSettings.openExactAlarmSettings();
+          } catch {
+            set({ hasUpdateFailed: true });
+          }
+        }),
     };
   });
 }

@@ -60,7 +60,8 @@ export function createUserDataStore({ services, database, enqueueTask, stores })
         set({ outcome: { code: 'fileTooLarge' } });
         return;
       }
-      const { backup, errorCode, detail } = parseBackup(await file.readText());
+      const { today } = clockStore.getState();
+      const { backup, errorCode, detail } = parseBackup(await file.readText(), today);
       set(backup ? { pickedBackup: backup } : { outcome: { code: errorCode, detail } });
     }
 

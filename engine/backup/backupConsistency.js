@@ -3,6 +3,7 @@ import { getBirthUtc, supportsPlacidus } from '../birth/profile';
 import { findHouse } from '../chart/houses';
 import { ANGLE_BODIES } from '../chart/keyPlacements';
 import { computeNatalChart, findNatalPoint, hasBirthTime } from '../chart/natalChart';
+import { isEmptyEntry } from '../journal/entries';
 import { getDegreeInSign, getSign, NATAL_BODIES } from '../zodiac';
 
 /** Degrees. Far above any difference between releases, and below a minute of birth time. */
@@ -37,16 +38,11 @@ function isChartConsistent(natalChart) {
 function isChartOfProfile(natalChart, profile) {
   const listLongitudes = ({ points, cusps }) => [...points, ...cusps].map((item) => item.longitude);
   const longitudes = listLongitudes(natalChart);
-  try {
-    const expectedLongitudes = listLongitudes(computeNatalChart(profile));
-    return (
-      longitudes.length === expectedLongitudes.length &&
-      longitudes.every((longitude, index) => isNearAngle(longitude, expectedLongitudes[index]))
-    );
-  } catch {
-    // The birth date is outside the range of the ephemeris.
-    return false;
-  }
+  const expectedLongitudes = listLongitudes(computeNatalChart(profile));
+  return (
+    longitudes.length === expectedLongitudes.length &&
+    longitudes.every((longitude, index) => isNearAngle(longitude, expectedLongitudes[index]))
+  );
 }
 
 function isProfileConsistent(profile, charts) {
@@ -67,6 +63,7 @@ function isReadingConsistent(reading, natalChart) {
     hit.rank === index + 1 && hit.house === findNatalPoint(natalChart, hit.natalBody)?.house;
   return (
     natalChart !== undefined &&
+    (reading.focusHouse !== null) === hasBirthTime(natalChart) &&
     hits.every(isHitConsistent) &&
     doItems.length === doHitRanks.length &&
     avoidItems.length === avoidHitRanks.length &&
@@ -89,5 +86,5 @@ export function findInconsistentSection({ profile, charts, readings, journal }) 
   if (!hasUniqueField(readings, 'date') || !readings.every(matchesChart)) {
     return 'readings';
   }
-  return hasUniqueField(journal, 'date') ? null : 'journal';
+  return hasUniqueField(journal, 'date') && !journal.some(isEmptyEntry) ? null : 'journal';
 }

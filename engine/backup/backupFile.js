@@ -16,8 +16,9 @@ export function serializeBackup({ userData, createdUtc }) {
 /**
  * Validates the whole `text` of a backup file. Returns `{ backup }`, or `{ errorCode, detail }`
  * where `detail` is the path of an invalid field or the name of an inconsistent section.
+ * `today` is the latest valid birth date.
  */
-export function parseBackup(text) {
+export function parseBackup(text, today) {
   // trim() also removes a byte-order mark.
   const json = text.trim();
   if (json === '') {
@@ -43,6 +44,9 @@ export function parseBackup(text) {
   const { success, output, issues } = v.safeParse(BACKUP_SCHEMA, content, { abortEarly: true });
   if (!success) {
     return { errorCode: 'invalidField', detail: v.getDotPath(issues[0]) };
+  }
+  if (output.profile.birthDate > today) {
+    return { errorCode: 'invalidField', detail: 'profile.birthDate' };
   }
   const section = findInconsistentSection(output);
   return section ? { errorCode: 'inconsistentFile', detail: section } : { backup: output };

@@ -13,32 +13,40 @@ import { SCORES } from '../reading/limits';
 import { MOON_PHASE_NAMES } from '../sky/moonPhase';
 import { isValidDate, isValidTime } from '../time/calendar';
 import { ASPECTS } from '../transits/aspects';
+import { MAX_HIT_SCORE } from '../transits/transitHits';
 import { NATAL_BODIES, PLANETS, SIGNS } from '../zodiac';
 
 const MAX_TEXT_LENGTH = 1000;
 const MAX_ADVICE_COUNT = 3;
+const MAX_ORB_DEGREES = 8;
+
+/** Leaves room to increment a chart version within a 32-bit integer. */
+const MAX_ORDINAL = 1_000_000_000;
+
+/** Calculations for a much later date would block the app while Pluto's orbit is integrated. */
+const MAX_DATE = '2199-12-31';
 
 const defineRange = (minimum, maximum) =>
   v.pipe(v.number(), v.minValue(minimum), v.maxValue(maximum));
 const defineText = (maxLength) => v.pipe(v.string(), v.maxLength(maxLength));
 
+const dateRange = [v.minValue(MIN_BIRTH_DATE), v.maxValue(MAX_DATE)];
 const text = v.pipe(defineText(MAX_TEXT_LENGTH), v.nonEmpty());
-const date = v.pipe(v.string(), v.check(isValidDate));
+const date = v.pipe(v.string(), v.check(isValidDate), ...dateRange);
 const time = v.pipe(v.string(), v.check(isValidTime));
 const instant = v.pipe(
   v.string(),
   v.check((value) => new Date(value).toJSON() === value),
 );
 const epochMs = v.pipe(v.number(), v.safeInteger());
-const positiveInteger = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
-const finiteNumber = v.pipe(v.number(), v.finite());
+const positiveInteger = v.pipe(defineRange(1, MAX_ORDINAL), v.integer());
 const house = v.pipe(defineRange(1, 12), v.integer());
 const eclipticLongitude = v.pipe(v.number(), v.minValue(0), v.ltValue(360));
 
 const profile = v.object({
   id: v.literal(PROFILE_ID),
   label: v.nullable(defineText(MAX_LABEL_LENGTH)),
-  birthDate: v.pipe(date, v.minValue(MIN_BIRTH_DATE)),
+  birthDate: date,
   birthTime: v.nullable(time),
   timeUnknown: v.boolean(),
   placeName: v.nullable(text),
@@ -72,9 +80,9 @@ const transitHit = v.object({
   aspect: v.picklist(Object.keys(ASPECTS)),
   natalBody: v.picklist(NATAL_BODIES),
   house: v.nullable(house),
-  orb: v.pipe(finiteNumber, v.minValue(0)),
+  orb: defineRange(0, MAX_ORB_DEGREES),
   applying: v.boolean(),
-  score: v.pipe(finiteNumber, v.minValue(0)),
+  score: defineRange(0, MAX_HIT_SCORE),
   rank: positiveInteger,
   contextText: text,
 });
@@ -86,7 +94,7 @@ const reading = v.object({
   chartVersion: positiveInteger,
   zoneName: text,
   vibeScore: v.picklist(SCORES),
-  vibeSum: finiteNumber,
+  vibeSum: v.pipe(v.number(), v.finite()),
   vibeText: text,
   toneWord: text,
   doItems: adviceItems,
@@ -111,7 +119,7 @@ const journalEntry = v.object({
 
 /** The content of a backup file, apart from its `format` and `formatVersion` fields. */
 export const BACKUP_SCHEMA = v.object({
-  createdUtc: instant,
+  createdUtc: v.pipe(instant, ...dateRange),
   profile,
   charts: v.array(chart),
   readings: v.array(reading),
