@@ -1,6 +1,6 @@
 import { resolveBirthOffset } from './birthOffset';
 import { MIN_BIRTH_DATE } from './limits';
-import { getChartTime, supportsPlacidus } from './profile';
+import { getChartTime, MAX_LABEL_LENGTH, supportsPlacidus } from './profile';
 import { parseLatitude, parseLongitude } from './typedNumbers';
 
 /**
@@ -26,7 +26,7 @@ export function validateBirthDraft(draft, today) {
   const invalidFields = Object.keys(validityByField).filter((field) => !validityByField[field]);
 
   const birthData = {
-    label: draft.label.trim() || null,
+    label: draft.label.trim().slice(0, MAX_LABEL_LENGTH) || null,
     birthDate,
     birthTime: timeUnknown ? null : draft.birthTime,
     timeUnknown,

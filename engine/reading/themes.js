@@ -18,7 +18,7 @@ function countRecurringNames(names) {
  */
 export function findThemes({ summaries, today }) {
   const startDate = getWindowStartDate(today, THEME_DAY_COUNT);
-  const recentSummaries = summaries.filter(({ date }) => date >= startDate);
+  const recentSummaries = summaries.filter(({ date }) => date >= startDate && date <= today);
   const planetNames = recentSummaries.flatMap(({ driverBodies }) => [...new Set(driverBodies)]);
   return {
     readingCount: recentSummaries.length,
