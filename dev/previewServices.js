@@ -52,6 +52,7 @@ export async function createPreviewServices(settings) {
       isAvailable: async () => !arePermissionsDenied,
       authenticate: async (message) => (window.confirm(`${message}?`) ? 'success' : 'canceled'),
     },
+    backButton: { intercept: () => () => {}, exitApp() {} },
     screenPrivacy: { async setEnabled() {} },
     haptics: { playLightImpact() {} },
     splashScreen: { hide() {} },

@@ -16,7 +16,7 @@ export function useContentLayout() {
   return {
     contentWidth,
     isCompact: contentWidth / fontScale < COMPACT_WIDTH,
-    topPadding: insets.top + SPACING.sm,
+    topPadding: Math.max(insets.top + SPACING.xs, SPACING.lg),
     bottomMargin,
     bottomPadding: insets.bottom + SPACING.xl,
     tabBarPadding: bottomMargin + TAB_BAR.height + TAB_BAR.medallionOffset + SPACING.lg,

@@ -1,10 +1,11 @@
-/** Renders the emblem, the mark, the app icons and the splash image to assets/brand/. */
+/** Renders the emblem, the mark, the Moon, the app icons and the splash image to assets/brand/. */
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import { drawEmblem } from './brand/emblem';
 import { drawIconBackground } from './brand/iconBackground';
 import { COMPACT_MARK, DETAILED_MARK, drawMark, drawMonochromeMark } from './brand/mark';
+import { drawMoon } from './brand/moon';
 import { createSvgDocument, scaleLayer } from './brand/svg';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/brand');
@@ -18,6 +19,7 @@ const NOTIFICATION_ICON_SCALE = 22 / 24;
 const ASSETS = [
   { fileName: 'emblem.png', sizePixels: 1080, layers: [drawEmblem()] },
   { fileName: 'mark.png', sizePixels: 384, layers: [drawMark(DETAILED_MARK)] },
+  { fileName: 'moon.png', sizePixels: 600, layers: [drawMoon()] },
   { fileName: 'splash.png', sizePixels: 720, layers: [drawMark(DETAILED_MARK)] },
   {
     fileName: 'icon.png',

@@ -3,6 +3,7 @@ import { loadCityIndex } from '../engine/cities/cityIndex';
 import { buildReading } from '../engine/reading/buildReading';
 import { createAppState } from './appState';
 import { createAuthenticator } from './authenticator';
+import { createBackButton } from './backButton';
 import { createClock } from './clock';
 import { deleteDatabase, openDatabase } from './database';
 import { createDatePicker } from './datePicker';
@@ -27,6 +28,7 @@ export function createDeviceServices() {
     buildReading,
     appState: createAppState(),
     authenticator: createAuthenticator(),
+    backButton: createBackButton(),
     clock: createClock(),
     datePicker: createDatePicker(),
     files: createFiles(),

@@ -1,5 +1,6 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { lightFormat } from 'date-fns/lightFormat';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { countDaysBetween } from '../engine/time/calendar';
 import { getLocalDate, getLocalTime } from '../engine/time/zonedTime';
 
@@ -19,6 +20,9 @@ const OPTIONS_BY_STYLE = {
 /** Within half a year of today, a day and month name one date without doubt. */
 const MAX_DAYS_WITHOUT_YEAR = 180;
 
+/** These default to another calendar, and Hermes on iOS can ignore the `calendar` option. */
+const NON_GREGORIAN_LANGUAGE_TAG = /^(fa|ps|th|ar-SA)\b/;
+
 const RELATIVE_DAY_NAMES = ['today', 'tomorrow'];
 
 /** Constructing a formatter is slow on Hermes. The key is the language tag and the style. */
@@ -27,8 +31,9 @@ const formatterCache = new Map();
 function getFormatter(languageTag, style) {
   const key = `${languageTag} ${style}`;
   if (!formatterCache.has(key)) {
+    const locale = NON_GREGORIAN_LANGUAGE_TAG.test(languageTag) ? 'en-GB' : languageTag;
     const options = { ...OPTIONS_BY_STYLE[style], calendar: 'gregory', timeZone: 'UTC' };
-    formatterCache.set(key, new Intl.DateTimeFormat(languageTag, options));
+    formatterCache.set(key, new Intl.DateTimeFormat(locale, options));
   }
   return formatterCache.get(key);
 }
@@ -53,13 +58,20 @@ export function createDateFormat({ languageTag, uses24HourClock, zoneName, today
 
   const getInstantDate = (instantUtc) => getLocalDate({ instantUtc, zoneName });
 
+  /** Rounds to the nearest minute, as almanacs do, but never into the next day. */
+  function formatInstantTime(instantUtc) {
+    const roundedUtc = roundToNearestMinutes(new UTCDateMini(instantUtc)).toISOString();
+    const isSameDay = getInstantDate(roundedUtc) === getInstantDate(instantUtc);
+    return formatTime(getLocalTime({ instantUtc: isSameDay ? roundedUtc : instantUtc, zoneName }));
+  }
+
   return {
     formatDate,
     formatNearbyDate,
     formatTime,
     getInstantDate,
     formatInstantDate: (instantUtc) => formatNearbyDate(getInstantDate(instantUtc)),
-    formatInstantTime: (instantUtc) => formatTime(getLocalTime({ instantUtc, zoneName })),
+    formatInstantTime,
 
     /** Returns 'today', 'tomorrow' or a phrase such as 'on Apr 1'. */
     formatUpcomingDay(instantUtc) {

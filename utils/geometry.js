@@ -10,8 +10,8 @@ export function formatPoint({ x, y }) {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
 
-export function buildLinePath(startPoint, endPoint) {
-  return `M${formatPoint(startPoint)}L${formatPoint(endPoint)}`;
+export function buildLinePath(...points) {
+  return `M${points.map(formatPoint).join('L')}`;
 }
 
 /** Returns one path with a line from `startRadius` to `endRadius` at each of `angles`. */

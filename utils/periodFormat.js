@@ -1,4 +1,5 @@
 import { getSpeedClass } from '../engine/transits/aspects';
+import { joinList } from './textFormat';
 
 function findPeak(exactInstantsUtc, date, getInstantDate) {
   const upcomingUtc = exactInstantsUtc.find((instantUtc) => getInstantDate(instantUtc) >= date);
@@ -29,10 +30,10 @@ export function describePeriod({ period, transitBody, date, isApproximate, dateF
 
   const passCount = exactInstantsUtc.length;
   const peak = passCount > 0 ? findPeak(exactInstantsUtc, date, getInstantDate) : null;
-  const passList = exactInstantsUtc.map((instantUtc) => formatMilestone(instantUtc)).join(' · ');
+  const passList = joinList(exactInstantsUtc.map((instantUtc) => formatMilestone(instantUtc)));
   const notes = [
     passCount === 0 && 'It turns back before it is exact.',
-    passCount > 1 && `Exact ${passCount} times: ${passList}.`,
+    passCount > 1 && `Exact ${passList}.`,
     nextStartUtc && `Returns ${formatMilestone(nextStartUtc)}.`,
   ];
 

@@ -9,6 +9,11 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Joins `items` as in 'A, B and C'. */
+export function joinList(items) {
+  return [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+}
+
 /** Joins the truthy `parts` with middle dots. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');

@@ -19,7 +19,7 @@ export function ProgressOverlay() {
     return null;
   }
   return (
-    <Overlay>
+    <Overlay title={label}>
       <View accessible role="progressbar" aria-label={label} style={styles.backdrop}>
         <Card isHero style={styles.card}>
           <ActivityIndicator aria-hidden color={COLORS.goldLight} />

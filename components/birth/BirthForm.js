@@ -1,15 +1,13 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import { SCREEN_TERMS } from '../../constants/screenTerms';
-import { changeBirthMoment, createBirthDraft } from '../../engine/birth/birthDraft';
+import { changeBirthMoment } from '../../engine/birth/birthDraft';
 import { MAX_LABEL_LENGTH } from '../../engine/birth/profile';
-import { validateBirthDraft } from '../../engine/birth/validateBirthDraft';
-import { useCloseScreen } from '../../hooks/useCloseScreen';
-import { useProfileStore, useToday } from '../../hooks/useStores';
+import { useBirthForm } from '../../hooks/useBirthForm';
 import { Caption, Heading } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { Divider } from '../ui/Card';
 import { FormContent, Screen, ScreenFooter } from '../ui/Screen';
 import { StackHeader } from '../ui/ScreenHeader';
 import { TextField } from '../ui/TextField';
@@ -25,44 +23,24 @@ const KEYBOARD_CLEARANCE_RATIO = 0.24;
 /** Creates the birth data, or edits `profile`. `notice` precedes the fields and `children` follow. */
 export function BirthForm({ title, profile = null, notice, children }) {
   const { height } = useWindowDimensions();
-  const saveBirthData = useProfileStore((state) => state.saveBirthData);
-  const [initialDraft] = useState(() => createBirthDraft(profile));
-  const [draft, setDraft] = useState(initialDraft);
-  const [saveStatus, setSaveStatus] = useState('unsaved');
-  // A second tap can arrive before the render that follows the first.
-  const isSavedRef = useRef(false);
-
-  const validation = validateBirthDraft(draft, useToday());
+  const { draft, setDraft, validation, hasUnsavedChanges, hasSaveFailed, saveDraft } =
+    useBirthForm(profile);
   const { birthData, invalidFields } = validation;
+  const scrollRef = useRef(null);
 
-  // An edit closes after the render that turns the discard guard off. The first save needs no
-  // navigation, because the route guard replaces the onboarding screens with the tabs.
-  const closeScreen = useCloseScreen();
-  const isEditSaved = profile !== null && saveStatus === 'saved';
+  // On a small phone, a question about the selected city would appear below the visible part.
+  const hasCityQuestion =
+    draft.placeName !== null && ['offset', 'houseSystem'].includes(invalidFields[0]);
   useEffect(() => {
-    if (isEditSaved) {
-      closeScreen();
+    if (hasCityQuestion) {
+      requestAnimationFrame(() => scrollRef.current?.scrollToEnd());
     }
-  }, [isEditSaved, closeScreen]);
-
-  function saveDraft() {
-    if (isSavedRef.current) {
-      return;
-    }
-    try {
-      saveBirthData(birthData);
-    } catch {
-      setSaveStatus('failed');
-      return;
-    }
-    isSavedRef.current = true;
-    setSaveStatus('saved');
-  }
+  }, [hasCityQuestion]);
 
   return (
     <Screen>
       <StackHeader title="Birth data" termKeys={SCREEN_TERMS.birthData} />
-      <FormContent bottomOffset={height * KEYBOARD_CLEARANCE_RATIO}>
+      <FormContent ref={scrollRef} bottomOffset={height * KEYBOARD_CLEARANCE_RATIO}>
         <Heading variant="title">{title}</Heading>
         {notice}
         <TextField
@@ -96,8 +74,9 @@ export function BirthForm({ title, profile = null, notice, children }) {
         {birthData && <ChartPreview birthData={birthData} />}
         {children}
       </FormContent>
+      <Divider />
       <ScreenFooter>
-        {saveStatus === 'failed' && (
+        {hasSaveFailed && (
           <Banner
             variant="error"
             title="Could not save your birth data"
@@ -107,7 +86,7 @@ export function BirthForm({ title, profile = null, notice, children }) {
         {!birthData && <Caption isCentered>{NEXT_STEP_MESSAGES[invalidFields[0]]}</Caption>}
         <Button label="Save" disabled={!birthData} onPress={saveDraft} />
       </ScreenFooter>
-      <DiscardGuard isActive={saveStatus !== 'saved' && !shallow(draft, initialDraft)} />
+      <DiscardGuard isActive={hasUnsavedChanges} />
     </Screen>
   );
 }

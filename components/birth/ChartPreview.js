@@ -4,6 +4,7 @@ import { getBirthUtc } from '../../engine/birth/profile';
 import { listKeyPlacements } from '../../engine/chart/keyPlacements';
 import { computeNatalChart } from '../../engine/chart/natalChart';
 import { getSignColor } from '../../utils/astrologyColors';
+import { formatSigns } from '../../utils/chartFormat';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Row';
 
@@ -16,7 +17,7 @@ export function ChartPreview({ birthData }) {
       {listKeyPlacements({ natalChart, birthUtc }).map(({ body, signs }) => (
         <Chip
           key={body}
-          label={`${signs.join(' or ')} ${body === 'ASC' ? 'rising' : body}`}
+          label={`${formatSigns(signs)} ${body === 'ASC' ? 'rising' : body}`}
           color={getSignColor(signs[0])}
         />
       ))}

@@ -35,6 +35,6 @@ export const NEXT_STEP_MESSAGES = {
   birthDate: 'Choose your birth date to continue.',
   birthTime: 'Choose your birth time, or say that you don’t know it.',
   coordinates: 'Add your birthplace to continue.',
-  offset: 'Settle the UTC offset to continue.',
+  offset: 'Confirm the UTC offset above to continue.',
   houseSystem: 'Choose Whole Sign to continue.',
 };

@@ -43,7 +43,7 @@ function PointRow({ point, signs, isApproximate }) {
     <ScalePressable label={label} onPress={() => openNatalPoint(body)} style={styles.row}>
       <Row gap={6} style={styles.bodyColumn}>
         <Glyph name={body} size={18} />
-        <AppText {...textProps}>{body === 'NorthNode' ? 'Node' : body}</AppText>
+        <AppText {...textProps}>{body === 'NorthNode' ? 'Node' : formatBody(body)}</AppText>
         {retrograde && <RetrogradeMark />}
       </Row>
       <Row gap={6} style={styles.signColumn}>
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget + 2,
     paddingVertical: SPACING.xs,
   },
-  bodyColumn: { flex: 1, minWidth: 86 },
+  bodyColumn: { flex: 1, minWidth: 94 },
   signColumn: { flex: 1 },
   signName: { flexShrink: 1 },
   degreeColumn: { minWidth: 50, textAlign: 'right' },

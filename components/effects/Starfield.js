@@ -3,17 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { COLORS } from '../../constants/theme';
 import { formatPoint } from '../../utils/geometry';
+import { hashToFraction } from '../../utils/hashToFraction';
 
 const STAR_LAYERS = [
   { seed: 1, starCount: 44, diameter: 1, opacity: 0.22 },
   { seed: 101, starCount: 18, diameter: 1.5, opacity: 0.3 },
   { seed: 201, starCount: 6, diameter: 2.2, opacity: 0.38 },
 ];
-
-/** Maps `seed` to a repeatable pseudorandom number from 0 to 1. */
-function hashToFraction(seed) {
-  return Math.abs(Math.sin(seed * 12.9898) * 43758.5453) % 1;
-}
 
 /** Each star is a very short line with round caps, so that a layer is one path. */
 function buildStarPath({ seed, starCount }, width, height) {

@@ -11,7 +11,7 @@ const SECTION_COUNT = MAX_SCORE - 1;
 const SCALE_WIDTH = 14;
 
 /** gifted-charts draws its top rule this far below the top of its view. */
-const PLOT_TOP_MARGIN = 10;
+const PLOT_TOP_MARGIN = 8;
 
 /** The Vibe scores of `readings` as a line, `width` dp wide. */
 export function ScoreLineChart({ readings, width }) {
@@ -32,9 +32,9 @@ export function ScoreLineChart({ readings, width }) {
       <View style={styles.plot}>
         <View style={styles.scale}>
           {SCORES.map((score) => (
-            <Caption key={score} isDense style={styles.scaleLabel}>
-              {score}
-            </Caption>
+            <View key={score} style={styles.scaleLabel}>
+              <Caption isDense>{score}</Caption>
+            </View>
           ))}
         </View>
         <LineChart
@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     width: SCALE_WIDTH,
     marginTop: PLOT_TOP_MARGIN - SECTION_HEIGHT / 2,
   },
-  scaleLabel: { height: SECTION_HEIGHT, lineHeight: SECTION_HEIGHT },
+  scaleLabel: { height: SECTION_HEIGHT, justifyContent: 'center' },
   weekdays: { marginLeft: SCALE_WIDTH },
   weekday: { flex: 1 },
 });

@@ -18,13 +18,16 @@ const renderEntry = ({ item: { date, mood, note } }) => (
 function EmptyJournal({ isSearching, onClearSearch }) {
   const today = useToday();
   if (isSearching) {
+    // The plain view keeps the message under the search field, clear of the keyboard.
     return (
-      <StateMessage
-        title="No entry matches"
-        message="Try fewer words, or different ones."
-        actionLabel="Show all entries"
-        onAction={onClearSearch}
-      />
+      <View>
+        <StateMessage
+          title="No entry matches"
+          message="Try fewer words, or different ones."
+          actionLabel="Show all entries"
+          onAction={onClearSearch}
+        />
+      </View>
     );
   }
   return (

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
-import { formatHouse } from '../../utils/chartFormat';
+import { COLORS } from '../../constants/theme';
+import { formatHouse, formatTransit } from '../../utils/chartFormat';
 import { capitalizeText } from '../../utils/textFormat';
 import { TransitPeriod } from '../transits/TransitPeriod';
 import { Caption, Heading, Overline, Paragraph } from '../ui/AppText';
@@ -18,7 +19,12 @@ export function FocusCard({ day }) {
         <Heading>{capitalizeText(focusArea)}</Heading>
       </View>
       <Paragraph>{focusText}</Paragraph>
-      {hits.length > 0 && <TransitPeriod hit={hits[0]} day={day} />}
+      {hits.length > 0 && (
+        <View>
+          <Caption color={COLORS.violet}>{formatTransit(hits[0])}</Caption>
+          <TransitPeriod hit={hits[0]} day={day} />
+        </View>
+      )}
     </Card>
   );
 }

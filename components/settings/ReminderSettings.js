@@ -18,6 +18,7 @@ export function ReminderSettings() {
   const preferences = useReminderStore((state) => state.preferences);
   const pendingChanges = useReminderStore((state) => state.pendingChanges);
   const updatePreferences = useReminderStore((state) => state.updatePreferences);
+  const openExactAlarmSettings = useReminderStore((state) => state.openExactAlarmSettings);
   const { dailyEnabled, dailyTime, skyAlerts } = { ...preferences, ...pendingChanges };
   const { openPicker, pickerElement, pickerError } = useDateTimePicker({
     mode: 'time',
@@ -59,7 +60,7 @@ export function ReminderSettings() {
             leading={<Badge icon="alarm-outline" color={COLORS.violet} />}
             title="Arriving late?"
             subtitle="Allow “Alarms & reminders” for Ownsky"
-            onPress={systemSettings.openExactAlarmSettings}
+            onPress={openExactAlarmSettings}
           />
         )}
       </ListCard>

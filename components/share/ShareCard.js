@@ -8,6 +8,7 @@ import { AVOID_APPEARANCE, DO_APPEARANCE } from '../reading/AdviceCard';
 import { VibeDial } from '../reading/VibeDial';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Row, RowFill } from '../ui/Row';
 
 export const SHARE_CARD_SIZE = { width: 360, height: 640 };
@@ -17,18 +18,21 @@ function FixedText(textProps) {
   return <AppText allowFontScaling={false} {...textProps} />;
 }
 
-function ReadingPart({ title, color, lines }) {
+function ReadingPart({ title, icon, color, lines }) {
   return (
     lines.length > 0 && (
       <View style={styles.part}>
         <FixedText variant="overline" color={color} style={styles.partTitle}>
           {title}
         </FixedText>
-        <RowFill gap={SPACING.xs}>
+        <RowFill gap={6}>
           {lines.map((line) => (
-            <FixedText key={line} variant="caption" style={styles.line}>
-              {line}
-            </FixedText>
+            <View key={line} style={styles.part}>
+              <Icon name={icon} size={14} color={color} />
+              <FixedText variant="caption" style={styles.line}>
+                {line}
+              </FixedText>
+            </View>
           ))}
         </RowFill>
       </View>
@@ -59,6 +63,7 @@ export function ShareCard({ ref, reading, onReady }) {
         <ReadingPart {...AVOID_APPEARANCE} lines={reading.avoidItems} />
         <ReadingPart
           title="Focus"
+          icon="locate-outline"
           color={COLORS.gold}
           lines={[capitalizeText(reading.focusArea)]}
         />
@@ -85,8 +90,8 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.background,
   },
   advice: { gap: SPACING.md, padding: SPACING.lg },
-  part: { flexDirection: 'row' },
-  partTitle: { width: 54 },
-  line: { lineHeight: 16 },
+  part: { flexDirection: 'row', gap: 6 },
+  partTitle: { width: 46 },
+  line: { flex: 1, lineHeight: 16 },
   emblem: { width: 30, height: 30 },
 });

@@ -1,20 +1,29 @@
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useServices } from '../../hooks/useServices';
 import { useLockStore } from '../../hooks/useStores';
 import { MessageScreen } from './MessageScreen';
+
+const TITLE = 'Ownsky is locked';
 
 function LockScreen() {
   const unlockApp = useLockStore((state) => state.unlockApp);
   const hasFailed = useLockStore((state) => state.lastResult === 'failed');
+  const { backButton } = useServices();
+  const isAuthenticating = useLockStore((state) => state.isAuthenticating);
+  useAnnouncement(TITLE);
 
+  // The newest Back listener wins. Subscribing after the prompt puts this one above the router's.
   useEffect(() => {
     Keyboard.dismiss();
-  }, []);
+    return isAuthenticating ? undefined : backButton.intercept(backButton.exitApp);
+  }, [backButton, isAuthenticating]);
 
   return (
     <View style={StyleSheet.absoluteFill}>
       <MessageScreen
-        title="Ownsky is locked"
+        title={TITLE}
         message={
           hasFailed
             ? 'Your phone could not confirm that it’s you. Try again.'

@@ -37,7 +37,7 @@ export function TabBar({ state, navigation }) {
   function selectTab(routeName) {
     const route = state.routes.find(({ name }) => name === routeName);
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(routeName, route.params);
+    navigation.navigate(routeName);
   }
 
   return (

@@ -1,10 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { applyOpacity, COLORS, GRADIENTS, RADII, TAB_BAR } from '../../constants/theme';
 import { ScalePressable } from '../effects/ScalePressable';
 import { AppText } from '../ui/AppText';
 import { DIAGONAL_GRADIENT } from '../ui/Card';
 import { Icon } from '../ui/Icon';
+
+// VoiceOver speaks no role for 'tab'. The system's own tab bars use buttons.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 function Medallion({ icon }) {
   return (
@@ -20,7 +23,7 @@ export function TabBarItem({ label, icon, isRaised, isSelected, onPress }) {
   const color = isSelected ? COLORS.goldLight : COLORS.textMuted;
   return (
     <ScalePressable
-      role="tab"
+      role={TAB_ROLE}
       label={label}
       aria-selected={isSelected}
       onPress={onPress}

@@ -7,7 +7,7 @@ import { AppText, Caption } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Row, RowFill } from '../ui/Row';
 import { LUNATION_PHASES } from './lunationPhases';
-import { MoonIcon } from './MoonDisc';
+import { MoonIcon } from './MoonIcon';
 
 const LABELS_BY_TYPE = {
   newMoon: { title: 'Next new moon', eclipse: 'Solar eclipse' },

@@ -1,72 +1,54 @@
-import { useId } from 'react';
-import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-native-svg';
+import { Image, StyleSheet, View } from 'react-native';
+import { Circle, Path } from 'react-native-svg';
+import moonImage from '../../assets/brand/moon.png';
 import { COLORS } from '../../constants/theme';
-import { buildLitMoonPath } from '../../utils/moonPath';
+import { buildRadialPath, listAngles } from '../../utils/geometry';
+import { buildMoonShadowPath } from '../../utils/moonPath';
+import { SvgGlow } from '../effects/SvgGlow';
 import { CenteredSvg } from '../ui/CenteredSvg';
 
-export const MOON_RADIUS = 100;
+const MOON_RADIUS = 100;
+const HALO_RADIUS = 136;
+/** Slightly larger than the Moon, so that no lit fringe shows around the dark limb. */
+const SHADOW_RADIUS = 100.5;
+const TICKS_PATH = buildRadialPath(listAngles({ step: 6, count: 60 }), 116, 120);
 
-/** The larger lunar seas as ellipses, north up. */
-const MARIA = [
-  { cx: -26, cy: -50, rx: 33, ry: 27 },
-  { cx: -62, cy: -12, rx: 30, ry: 50 },
-  { cx: 24, cy: -42, rx: 22, ry: 21 },
-  { cx: 44, cy: -12, rx: 27, ry: 24 },
-  { cx: 76, cy: -28, rx: 13, ry: 17 },
-  { cx: 70, cy: 16, rx: 16, ry: 24 },
-  { cx: 48, cy: 28, rx: 12, ry: 13 },
-  { cx: -22, cy: 34, rx: 26, ry: 22 },
-  { cx: -55, cy: 42, rx: 14, ry: 14 },
-  { cx: 0, cy: -16, rx: 17, ry: 13 },
-  { cx: -2, cy: -80, rx: 38, ry: 9 },
-];
+/** Translucent shadows on both sides of the true terminator add up to a soft edge. */
+const TERMINATOR_SHIFTS = [-0.09, -0.06, -0.04, -0.02, 0, 0.02, 0.05];
+const SHADOW_LAYER_OPACITY = 0.25;
 
-function SphereGradient({ id, centerColor, limbColor }) {
+function shiftTerminator({ illumination, phaseAngle }, shift) {
+  return { illumination: illumination * (1 + shift * (1 - illumination)), phaseAngle };
+}
+
+/** The Moon at `phase` in its halo, `size` dp wide in all. */
+export function MoonDisc({ phase, size }) {
+  const diameter = (size * MOON_RADIUS) / HALO_RADIUS;
   return (
-    <RadialGradient id={id} cx={0} cy={0} r={MOON_RADIUS} gradientUnits="userSpaceOnUse">
-      <Stop offset="0.35" stopColor={centerColor} />
-      <Stop offset="1" stopColor={limbColor} />
-    </RadialGradient>
+    <View style={styles.stack}>
+      <CenteredSvg size={size} viewBoxSize={2 * HALO_RADIUS}>
+        <SvgGlow radius={HALO_RADIUS} opacity={0.55} solidRatio={0.55} />
+        <Path d={TICKS_PATH} stroke={COLORS.gold} strokeOpacity={0.45} />
+      </CenteredSvg>
+      <Image source={moonImage} style={[styles.layer, { width: diameter, height: diameter }]} />
+      <View style={styles.layer}>
+        <CenteredSvg size={size} viewBoxSize={2 * HALO_RADIUS}>
+          {TERMINATOR_SHIFTS.map((shift) => (
+            <Path
+              key={shift}
+              d={buildMoonShadowPath(shiftTerminator(phase, shift), SHADOW_RADIUS)}
+              fill={COLORS.surfaceStart}
+              fillOpacity={SHADOW_LAYER_OPACITY}
+            />
+          ))}
+          <Circle r={SHADOW_RADIUS} fill="none" stroke={COLORS.violet} strokeOpacity={0.25} />
+        </CenteredSvg>
+      </View>
+    </View>
   );
 }
 
-/** The Moon at `phase`, drawn around the SVG origin with its seas. */
-export function MoonDisc({ phase }) {
-  const [shadowId, lightId, mareId] = [useId(), useId(), useId()];
-  return (
-    <G>
-      <Defs>
-        <SphereGradient
-          id={shadowId}
-          centerColor={COLORS.moonShadow}
-          limbColor={COLORS.moonShadowLimb}
-        />
-        <SphereGradient id={lightId} centerColor={COLORS.moonLight} limbColor={COLORS.moonLimb} />
-        <RadialGradient id={mareId}>
-          <Stop offset="0.55" stopColor={COLORS.surfaceEnd} stopOpacity={0.26} />
-          <Stop offset="1" stopColor={COLORS.surfaceEnd} stopOpacity={0} />
-        </RadialGradient>
-      </Defs>
-      <Circle
-        r={MOON_RADIUS}
-        fill={`url(#${shadowId})`}
-        stroke={COLORS.violet}
-        strokeOpacity={0.3}
-      />
-      <Path d={buildLitMoonPath(phase, MOON_RADIUS)} fill={`url(#${lightId})`} />
-      {MARIA.map((mare, index) => (
-        <Ellipse key={index} {...mare} fill={`url(#${mareId})`} />
-      ))}
-    </G>
-  );
-}
-
-/** A small, flat Moon at `phase`. */
-export function MoonIcon({ phase, size = 30 }) {
-  return (
-    <CenteredSvg size={size} viewBoxSize={2 * MOON_RADIUS}>
-      <Circle r={MOON_RADIUS} fill={COLORS.moonShadow} />
-      <Path d={buildLitMoonPath(phase, MOON_RADIUS)} fill={COLORS.moonLight} />
-    </CenteredSvg>
-  );
-}
+const styles = StyleSheet.create({
+  stack: { alignItems: 'center', justifyContent: 'center' },
+  layer: { position: 'absolute' },
+});

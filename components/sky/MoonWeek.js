@@ -5,7 +5,7 @@ import { formatIllumination } from '../../utils/skyFormat';
 import { joinSpokenParts } from '../../utils/textFormat';
 import { Caption } from '../ui/AppText';
 import { Row } from '../ui/Row';
-import { MoonIcon } from './MoonDisc';
+import { MoonIcon } from './MoonIcon';
 
 /** The Moon on each of `days`, which are `{ date, phase }` from today on. */
 export function MoonWeek({ days }) {

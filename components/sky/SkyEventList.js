@@ -1,5 +1,6 @@
 import { COLORS } from '../../constants/theme';
 import SKY_TEXT from '../../content/sky.json';
+import { getElement } from '../../engine/zodiac';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { getSignColor } from '../../utils/astrologyColors';
 import { formatOwnHouse } from '../../utils/chartFormat';
@@ -12,12 +13,9 @@ import { Glyph } from '../ui/Glyph';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
 import { LUNATION_PHASES } from './lunationPhases';
-import { MoonIcon } from './MoonDisc';
+import { MoonIcon } from './MoonIcon';
 
 const SYMBOL_SIZE = 22;
-
-/** These events are slow, so their instants are less certain and they are shown as dates. */
-const DATE_ONLY_TYPES = ['ingress', 'stationRetrograde', 'stationDirect'];
 
 const STATION_COLORS = { stationRetrograde: COLORS.rose, stationDirect: COLORS.green };
 const HOUSE_TEXT_BY_TYPE = { newMoon: SKY_TEXT.newMoonHouses, fullMoon: SKY_TEXT.fullMoonHouses };
@@ -32,15 +30,16 @@ function EventSymbol({ event: { type, body, sign } }) {
   return <Glyph name={body} size={SYMBOL_SIZE} color={STATION_COLORS[type]} />;
 }
 
+/** Stations and ingresses are slow, so their instants are less certain and get no clock time. */
 function SkyEventRow({ event }) {
   const { formatInstantTime, getInstantDate } = useDateFormat();
   const { type, instantUtc, sign, house } = event;
   const meaning = HOUSE_TEXT_BY_TYPE[type]?.[house];
-  const details = joinDetails(
-    !DATE_ONLY_TYPES.includes(type) && formatInstantTime(instantUtc),
-    type !== 'ingress' && sign,
-    formatOwnHouse(house),
-  );
+  const time = !(type in STATION_COLORS) && formatInstantTime(instantUtc);
+  const details =
+    type === 'ingress'
+      ? `${getElement(sign)} sign`
+      : joinDetails(time, sign, formatOwnHouse(house));
   return (
     <ListRow
       leading={<DateBlock date={getInstantDate(instantUtc)} labelStyle="monthShort" />}

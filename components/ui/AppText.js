@@ -1,5 +1,12 @@
-import { StyleSheet, Text } from 'react-native';
+import { Dimensions, StyleSheet, Text } from 'react-native';
 import { COLORS, FONTS, MAX_FONT_SCALES, TEXT_VARIANTS } from '../../constants/theme';
+
+/** Scales by hand, because Android does not apply `maxFontSizeMultiplier` to the line height. */
+function getDenseSize(textStyle) {
+  const scale = Math.min(Dimensions.get('window').fontScale, MAX_FONT_SCALES.dense);
+  const { fontSize, lineHeight } = StyleSheet.flatten(textStyle);
+  return { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
+}
 
 /** Text in one of the theme's variants. `isDense` limits its growth inside a fixed-size layout. */
 export function AppText({
@@ -10,15 +17,15 @@ export function AppText({
   style,
   ...textProps
 }) {
+  const textStyle = [styles[variant], { color }, isCentered && styles.centered, style];
+  if (isDense) {
+    return (
+      <Text allowFontScaling={false} style={[textStyle, getDenseSize(textStyle)]} {...textProps} />
+    );
+  }
   const isHeading = TEXT_VARIANTS[variant].fontFamily === FONTS.heading;
   const maxFontScale = isHeading ? MAX_FONT_SCALES.heading : MAX_FONT_SCALES.body;
-  return (
-    <Text
-      maxFontSizeMultiplier={isDense ? MAX_FONT_SCALES.dense : maxFontScale}
-      style={[styles[variant], { color }, isCentered && styles.centered, style]}
-      {...textProps}
-    />
-  );
+  return <Text maxFontSizeMultiplier={maxFontScale} style={textStyle} {...textProps} />;
 }
 
 export function Caption(textProps) {

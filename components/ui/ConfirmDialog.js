@@ -1,13 +1,16 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { COLORS, RADII, SPACING } from '../../constants/theme';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { Heading, Paragraph } from './AppText';
 import { Badge } from './Badge';
 import { Button, TextButton } from './Button';
 import { Overlay } from './Overlay';
 import { Row, RowFill } from './Row';
 
-/** Asks before an action. The dialog is open while it is mounted. */
+const MAX_WIDTH = 420;
+
+/** Asks before an action, and is open while it is mounted. A null `cancelLabel` leaves one button. */
 export function ConfirmDialog({
   icon,
   title,
@@ -19,9 +22,16 @@ export function ConfirmDialog({
   onCancel,
   children,
 }) {
+  const { height } = useWindowDimensions();
+  const { contentWidth, topPadding, bottomMargin } = useContentLayout();
+  // On iOS, Paper applies a percentage size to an inner view, where it refers to the content.
+  const sizeStyle = {
+    width: Math.min(contentWidth, MAX_WIDTH),
+    maxHeight: height - topPadding - bottomMargin,
+  };
   return (
-    <Overlay>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+    <Overlay title={title}>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, sizeStyle]}>
         <ScrollView contentContainerStyle={styles.content}>
           <Row gap={SPACING.md}>
             <Badge icon={icon} color={isDestructive ? COLORS.rose : COLORS.goldLight} />
@@ -48,9 +58,6 @@ export function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: {
     alignSelf: 'center',
-    width: '90%',
-    maxWidth: 420,
-    maxHeight: '94%',
     marginHorizontal: 0,
     marginVertical: 0,
     borderRadius: RADII.card,

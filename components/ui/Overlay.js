@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const OverlayCountContext = createContext(null);
 
@@ -18,8 +19,9 @@ export function OverlayHost({ children }) {
   );
 }
 
-/** Renders a dialog or a sheet in the nearest host, with the keyboard closed. */
-export function Overlay({ children }) {
+/** Renders a dialog or a sheet in the nearest host, closes the keyboard and announces `title`. */
+export function Overlay({ title, children }) {
+  useAnnouncement(title);
   const setOverlayCount = useContext(OverlayCountContext);
 
   useEffect(() => {

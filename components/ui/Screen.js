@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { COLORS, SPACING } from '../../constants/theme';
@@ -19,7 +20,12 @@ export function Screen({ children }) {
 /** Returns the props that make a scroll view or a list a screen's centered content column. */
 function useScrollProps({ hasTabBar = false, gap = SPACING.md } = {}) {
   const { contentWidth, bottomPadding, tabBarPadding } = useContentLayout();
+  const [isScrolled, setIsScrolled] = useState(false);
   return {
+    // A hairline marks the edge that scrolled content passes under.
+    style: [styles.scrollView, isScrolled && styles.scrolledEdge],
+    onScroll: (event) => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+    scrollEventThrottle: 16,
     // Without this, the first tap while the keyboard is open would only close the keyboard.
     keyboardShouldPersistTaps: 'handled',
     showsVerticalScrollIndicator: false,
@@ -49,9 +55,9 @@ export function ListContent({ hasTabBar, ...listProps }) {
 }
 
 /** Scrolling content that keeps the focused field `bottomOffset` dp above the keyboard. */
-export function FormContent({ bottomOffset = 56, children }) {
+export function FormContent({ ref, bottomOffset = 56, children }) {
   return (
-    <KeyboardAwareScrollView {...useScrollProps()} bottomOffset={bottomOffset}>
+    <KeyboardAwareScrollView ref={ref} {...useScrollProps()} bottomOffset={bottomOffset}>
       {children}
     </KeyboardAwareScrollView>
   );
@@ -66,6 +72,8 @@ export function ScreenFooter({ children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: COLORS.background },
+  scrollView: { borderTopWidth: 1, borderTopColor: COLORS.transparent },
+  scrolledEdge: { borderTopColor: COLORS.border },
   column: { flexGrow: 1, alignSelf: 'center', paddingTop: SPACING.xs },
   footer: { alignSelf: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
 });

@@ -43,6 +43,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
   },
   emblem: { width: 112, height: 112, marginBottom: SPACING.sm },
-  message: { maxWidth: 320 },
+  message: { maxWidth: 290 },
   actions: { minWidth: 220, maxWidth: '100%', marginTop: SPACING.lg, gap: SPACING.sm },
 });

@@ -14,6 +14,7 @@ test.each([
   'buildReading',
   'appState.subscribe',
   'authenticator.authenticate',
+  'backButton.intercept',
   'clock.getNowUtc',
   'files.pickFile',
   'haptics.playLightImpact',

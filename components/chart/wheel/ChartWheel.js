@@ -13,6 +13,9 @@ import { TransitLayer } from './TransitLayer';
 import { computeWheelLayout, findNearestBody, VIEW_BOX_SIZE } from './wheelLayout';
 import { ZodiacLayer } from './ZodiacLayer';
 
+/** A touch that moves further than this, in dp, is a swipe. */
+const MAX_TAP_TRAVEL = 10;
+
 function describeWheel({ natalChart, transitPoints }) {
   const listPlacements = (points) =>
     points.map(({ body, sign }) => `${formatBody(body)} in ${sign}`).join(', ');
@@ -37,7 +40,11 @@ export function ChartWheel({ natalChart, transitPoints, size, onSelectBody }) {
     }
   }
 
-  const tapGesture = Gesture.Tap().withTestId('wheel-tap').runOnJS(true).onEnd(selectNearestBody);
+  const tapGesture = Gesture.Tap()
+    .withTestId('wheel-tap')
+    .maxDistance(MAX_TAP_TRAVEL)
+    .runOnJS(true)
+    .onEnd(selectNearestBody);
   return (
     <GestureDetector gesture={tapGesture}>
       <View

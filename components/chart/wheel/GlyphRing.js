@@ -1,7 +1,10 @@
 import { Circle, G, Path } from 'react-native-svg';
 import { COLORS } from '../../../constants/theme';
+import { getSignedDifference } from '../../../engine/angles';
 import { buildLinePath, buildRadialPath, convertPolarToPoint } from '../../../utils/geometry';
 import { GlyphPath } from '../../ui/Glyph';
+
+const LEADER_FRACTIONS = [0, 0.25, 0.5, 0.75, 1];
 
 /**
  * Draws `glyphs`, each with a tick at its true longitude and a leader line from the tick to the
@@ -9,10 +12,15 @@ import { GlyphPath } from '../../ui/Glyph';
  */
 export function GlyphRing({ glyphs, glyphSize, color, tickStart, tickEnd, leaderEnd }) {
   const trueAngles = glyphs.map((glyph) => glyph.trueAngle);
+  // A straight line would cut across the neighbors of a glyph that has moved far.
   const buildLeader = ({ trueAngle, glyphAngle }) =>
     buildLinePath(
-      convertPolarToPoint(tickEnd, trueAngle),
-      convertPolarToPoint(leaderEnd, glyphAngle),
+      ...LEADER_FRACTIONS.map((fraction) =>
+        convertPolarToPoint(
+          tickEnd + fraction * (leaderEnd - tickEnd),
+          trueAngle + fraction * getSignedDifference(glyphAngle, trueAngle),
+        ),
+      ),
     );
 
   return (

@@ -5,7 +5,7 @@ import { buildRadialPath, convertPolarToPoint } from '../../../utils/geometry';
 import { WheelLabel } from './WheelLabel';
 
 /** How far the ASC and MC lines reach beyond the outer ring. */
-const ANGLE_LINE_OVERHANG = 3;
+const ANGLE_LINE_OVERHANG = 4;
 
 function getHouseMidpoint(cusps, index) {
   const { longitude } = cusps[index];
@@ -17,6 +17,12 @@ function getHouseMidpoint(cusps, index) {
 export function HouseLayer({ cusps, layout: { radii, getAngle, angleLabels } }) {
   const cuspAngles = cusps.map((cusp) => getAngle(cusp.longitude));
   const axisAngles = angleLabels.map((label) => label.trueAngle);
+  const innerAxisPath = buildRadialPath(axisAngles, radii.houseInner, radii.zodiacInner);
+  const outerAxisPath = buildRadialPath(
+    axisAngles,
+    radii.zodiacOuter,
+    radii.outer + ANGLE_LINE_OVERHANG,
+  );
 
   return (
     <G>
@@ -24,11 +30,7 @@ export function HouseLayer({ cusps, layout: { radii, getAngle, angleLabels } }) 
         <Path d={buildRadialPath(cuspAngles, radii.houseInner, radii.zodiacInner)} />
         <Circle r={radii.houseOuter} />
       </G>
-      <Path
-        d={buildRadialPath(axisAngles, radii.houseInner, radii.outer + ANGLE_LINE_OVERHANG)}
-        stroke={COLORS.gold}
-        strokeWidth={1.5}
-      />
+      <Path d={innerAxisPath + outerAxisPath} stroke={COLORS.gold} strokeWidth={1.5} />
       {cusps.map(({ house }, index) => (
         <WheelLabel
           key={house}

@@ -21,13 +21,14 @@ export function ZodiacLayer({ layout: { radii, getAngle } }) {
 
   return (
     <G>
+      <Circle r={radii.signGlyph} fill="none" stroke={COLORS.heroStart} strokeWidth={ringWidth} />
       {SIGNS.map((sign, index) => (
         <G key={sign}>
           <Path
             d={buildArcPath(radii.signGlyph, signAngles[index], DEGREES_PER_SIGN)}
             fill="none"
             stroke={getSignColor(sign)}
-            strokeOpacity={0.13}
+            strokeOpacity={0.1}
             strokeWidth={ringWidth}
           />
           <GlyphPath

@@ -6,9 +6,9 @@ import { convertPolarToPoint } from '../../../utils/geometry';
 /** The side of the SVG view box. All radii and sizes of the wheel are in its units. */
 export const VIEW_BOX_SIZE = 400;
 
-const OUTER_RADIUS = 188;
+const OUTER_RADIUS = 180;
 const OUTER_RADIUS_WITH_LABELS = 172;
-const ANGLE_LABEL_OFFSET = 16;
+const ANGLE_LABEL_OFFSET = 17;
 const TRANSIT_RING_WIDTH = 30;
 const TRANSIT_GLYPH_INSET = 12;
 
@@ -27,7 +27,7 @@ const RADIUS_RATIOS = {
 };
 
 /** The distance between the centers of two crowded glyphs. */
-const GLYPH_SPACING = 23;
+const GLYPH_SPACING = 22;
 
 function placeGlyphs(points, radius, getAngle) {
   const separation = (360 * GLYPH_SPACING) / (2 * Math.PI * radius);
