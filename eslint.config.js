@@ -111,5 +111,6 @@ module.exports = defineConfig([
     files: TEST_FILES,
     ignores: ['test/e2e/**'],
     extends: [jestPlugin.configs['flat/recommended']],
+    rules: { 'jest/expect-expect': ['error', { assertFunctionNames: ['expect*'] }] },
   },
 ]);

@@ -12,6 +12,7 @@ import { createDatabaseFile } from './sqlJsDatabase';
  */
 export async function createFakeServices({ nowUtc, zoneName } = {}) {
   const databaseFile = await createDatabaseFile();
+  const backListeners = createListenerSet();
   return {
     databaseFile,
     openDatabase: jest.fn(databaseFile.openDatabase),
@@ -28,6 +29,11 @@ export async function createFakeServices({ nowUtc, zoneName } = {}) {
     authenticator: {
       isAvailable: jest.fn().mockResolvedValue(true),
       authenticate: jest.fn().mockResolvedValue('success'),
+    },
+    backButton: {
+      intercept: backListeners.subscribe,
+      press: backListeners.emit,
+      exitApp: jest.fn(),
     },
     screenPrivacy: { setEnabled: jest.fn().mockResolvedValue() },
     haptics: { playLightImpact: jest.fn() },
