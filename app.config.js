@@ -20,6 +20,7 @@ module.exports = {
   backgroundColor: palette.background,
   primaryColor: palette.backgroundGlow,
   icon: './assets/brand/icon.png',
+  experiments: { reactCompiler: true },
   updates: { enabled: false },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,

@@ -20,6 +20,13 @@ function createPlatformProject(platform) {
       '<rootDir>/test/faults/screens/*.test.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/setupPropertyTests.js', '<rootDir>/test/setupPlatform.js'],
+    // The preset's caller, with React Compiler on as it is in the app.
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+    },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
     modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/build/'],
   };

@@ -32,5 +32,9 @@ module.exports = defineConfig({
     launchOptions: { executablePath: findChromium(), args: [...OFFLINE_FLAGS, '--disable-gpu'] },
   },
   webServer: { command: `node dev/scripts/servePreview.js ${PORT}`, port: PORT },
-  projects: [{ name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.js' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testDir: 'test/e2e', testMatch: '*.spec.js' },
+    { name: 'bench', testDir: 'bench/screens', testMatch: '*.bench.js', timeout: 1_800_000 },
+    ...screenshotProjects,
+  ],
 });

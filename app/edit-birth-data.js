@@ -1,4 +1,4 @@
-import { BirthForm } from '../components/birth/BirthForm';
+import { BirthFormScreen } from '../components/birth/BirthFormScreen';
 import { Banner } from '../components/ui/Banner';
 import { useProfile } from '../hooks/useStores';
 
@@ -7,5 +7,5 @@ export default function EditBirthDataScreen() {
   const notice = (
     <Banner message="Past readings keep their old chart version. New ones will use these details." />
   );
-  return <BirthForm title="Correct your birth data" profile={profile} notice={notice} />;
+  return <BirthFormScreen title="Correct your birth data" profile={profile} notice={notice} />;
 }

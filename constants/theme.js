@@ -43,7 +43,7 @@ export const SIZES = { touchTarget: 44, button: 54, maxContentWidth: 680 };
 
 export const TAB_BAR = { height: 68, radius: 30, margin: 14, medallion: 56, medallionOffset: 26 };
 
-export const MOTION = { staggerMs: 60, entranceMs: 320, pressMs: 110, pressedScale: 0.97 };
+export const MOTION = { staggerMs: 60, entranceMs: 320, pressedScale: 0.97 };
 
 export const FONTS = {
   heading: 'Fraunces_400Regular',

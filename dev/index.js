@@ -1,7 +1,11 @@
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import App from '../App';
 import { createPreviewServices } from './previewServices';
 import { installScenarios, readScenarioSettings } from './scenarioLoader';
+
+// Detaches inactive tabs, which is the default on phones.
+enableScreens();
 
 async function startPreview() {
   const url = new URL(window.location.href);

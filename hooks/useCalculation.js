@@ -1,18 +1,23 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
+
+function attemptCalculation(calculate) {
+  try {
+    return { value: calculate(), hasFailed: false };
+  } catch {
+    return { value: null, hasFailed: true };
+  }
+}
 
 /**
- * Runs `calculate` during render and returns `{ value, hasFailed, retry }`. It runs again when
- * `calculate`, which the caller memoizes, changes, and on `retry`.
+ * Runs `calculate`, which the caller memoizes, and returns `{ value, hasFailed, retry }`. When
+ * `calculate` changes, the previous result stays until a background render has replaced it.
  */
 export function useCalculation(calculate) {
-  const [attemptCount, setAttemptCount] = useState(1);
+  const currentCalculate = useDeferredValue(calculate);
+  const firstResult = useMemo(() => attemptCalculation(currentCalculate), [currentCalculate]);
+  const [lastRetry, setLastRetry] = useState(null);
 
-  return useMemo(() => {
-    const retry = () => setAttemptCount(attemptCount + 1);
-    try {
-      return { value: calculate(), hasFailed: false, retry };
-    } catch {
-      return { value: null, hasFailed: true, retry };
-    }
-  }, [calculate, attemptCount]);
+  const result = lastRetry?.firstResult === firstResult ? lastRetry.result : firstResult;
+  const retry = () => setLastRetry({ firstResult, result: attemptCalculation(currentCalculate) });
+  return { ...result, retry };
 }

@@ -3,7 +3,8 @@ import { findNearestCity } from '../engine/cities/nearestCity';
 import { searchCities } from '../engine/cities/searchCities';
 import { useServices } from './useServices';
 
-const EMPTY_SEARCH = { query: '', cities: [], hasDatasetFailed: false };
+/** Long enough for the focused field to be drawn, and shorter than the keyboard's animation. */
+const PRELOAD_DELAY_MS = 100;
 
 /**
  * Searches the bundled cities by text or by the device's position. The dataset loads on first use.
@@ -11,16 +12,25 @@ const EMPTY_SEARCH = { query: '', cities: [], hasDatasetFailed: false };
  */
 export function useCitySearch() {
   const { loadCityIndex, location } = useServices();
-  const [search, setSearch] = useState(EMPTY_SEARCH);
+  const [search, setSearch] = useState({ query: '', cities: [] });
+  const [hasDatasetFailed, setHasDatasetFailed] = useState(false);
   const [locationStatus, setLocationStatus] = useState(null);
 
-  function setQuery(query) {
-    setLocationStatus(null);
+  function loadIndexOrNull() {
     try {
-      setSearch({ query, cities: searchCities(loadCityIndex(), query), hasDatasetFailed: false });
+      const cityIndex = loadCityIndex();
+      setHasDatasetFailed(false);
+      return cityIndex;
     } catch {
-      setSearch({ query, cities: [], hasDatasetFailed: true });
+      setHasDatasetFailed(true);
+      return null;
     }
+  }
+
+  function setQuery(query) {
+    const cityIndex = loadIndexOrNull();
+    setSearch({ query, cities: cityIndex ? searchCities(cityIndex, query) : [] });
+    setLocationStatus(null);
   }
 
   /** Resolves to the city nearest to the device, or null. The position itself is not kept. */
@@ -29,13 +39,18 @@ export function useCitySearch() {
     const position = await location.getPosition();
     const isFound = position.status === 'found';
     setLocationStatus(isFound ? null : position.status);
-    try {
-      return isFound ? findNearestCity(loadCityIndex(), position) : null;
-    } catch {
-      setSearch((current) => ({ ...current, hasDatasetFailed: true }));
-      return null;
-    }
+    const cityIndex = isFound ? loadIndexOrNull() : null;
+    return cityIndex && findNearestCity(cityIndex, position);
   }
 
-  return { ...search, locationStatus, setQuery, locateNearestCity };
+  const prepareSearch = () => setTimeout(loadIndexOrNull, PRELOAD_DELAY_MS);
+
+  return {
+    ...search,
+    hasDatasetFailed,
+    locationStatus,
+    prepareSearch,
+    setQuery,
+    locateNearestCity,
+  };
 }

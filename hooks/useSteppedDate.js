@@ -1,14 +1,26 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { WEEK_DAY_COUNT } from '../engine/reading/limits';
-import { listDates } from '../engine/time/calendar';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useServices } from './useServices';
 
 /**
- * Holds the date that Today's stepper shows. It is a route parameter, so anything that navigates to
- * Today, such as its tab or a notification, also returns the stepper to `today`.
+ * Holds the date that Today's stepper shows. It returns to `today` when the Today tab is pressed
+ * or the app goes to the background, so that the app never reopens on another day's reading.
  */
 export function useSteppedDate(today) {
+  const { appState } = useServices();
   const navigation = useNavigation();
-  const { steppedDate } = useLocalSearchParams();
-  const date = listDates(today, WEEK_DAY_COUNT).includes(steppedDate) ? steppedDate : today;
-  return [date, (nextDate) => navigation.setParams({ steppedDate: nextDate })];
+  const [date, setDate] = useState(today);
+
+  useEffect(() => navigation.addListener('tabPress', () => setDate(today)), [navigation, today]);
+  useEffect(
+    () =>
+      appState.subscribe((state) => {
+        if (state === 'background') {
+          setDate(today);
+        }
+      }),
+    [appState, today],
+  );
+
+  return [date, setDate];
 }

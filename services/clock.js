@@ -1,4 +1,5 @@
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
+import { isKnownZone } from '../engine/time/utcOffsets';
 
 function getNowUtc() {
   return new Date().toISOString();
@@ -6,7 +7,8 @@ function getNowUtc() {
 
 /** Asks the system on every call, because Hermes can keep the previous zone after travel. */
 function getZoneName() {
-  return getCalendars()[0].timeZone;
+  const [{ timeZone }] = getCalendars();
+  return isKnownZone(timeZone) ? timeZone : new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 function getLocaleSettings() {

@@ -52,7 +52,7 @@ function SearchResults({ search, onSelect, onEnterCoordinates }) {
 }
 
 export function CitySearch({ onSelect, onEnterCoordinates }) {
-  const { locationStatus, setQuery, locateNearestCity, ...search } = useCitySearch();
+  const { locationStatus, prepareSearch, setQuery, locateNearestCity, ...search } = useCitySearch();
   const isLocating = locationStatus === 'locating';
   const isMountedRef = useRef(false);
 
@@ -78,7 +78,12 @@ export function CitySearch({ onSelect, onEnterCoordinates }) {
 
   return (
     <>
-      <SearchField label="Town or city of birth" value={search.query} onChangeText={setQuery} />
+      <SearchField
+        label="Town or city of birth"
+        value={search.query}
+        onChangeText={setQuery}
+        onFocus={prepareSearch}
+      />
       <SearchResults
         search={search}
         onSelect={selectCity}

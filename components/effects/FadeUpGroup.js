@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { MOTION, SPACING } from '../../constants/theme';
+import { useIncrementalList } from '../../hooks/useIncrementalList';
 
 /** Content is legible from the first frame, so the animation never delays it. */
 const START_OPACITY = 0.45;
@@ -27,9 +28,13 @@ function FadeUp({ index, children }) {
   return <Animated.View style={[styles.section, animatedStyle]}>{children}</Animated.View>;
 }
 
-/** Fades its children up one after another. Reanimated skips this under reduced motion. */
-export function FadeUpGroup({ children }) {
-  return Children.toArray(children).map((child, index) => (
+/**
+ * Fades its children up one after another, which Reanimated skips under reduced motion. The first
+ * `initialCount` fill the window, so they are shown without waiting for the rest to render.
+ */
+export function FadeUpGroup({ initialCount = 3, children }) {
+  const sections = useIncrementalList(Children.toArray(children), initialCount);
+  return sections.map((child, index) => (
     <FadeUp key={child.key} index={index}>
       {child}
     </FadeUp>

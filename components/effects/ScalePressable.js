@@ -1,15 +1,10 @@
-import { Pressable } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Pressable, StyleSheet } from 'react-native';
 import { MOTION } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
-
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 /** The app's one pressable. It owns the pressed scale and the haptic. */
 export function ScalePressable({ role = 'button', label, onPress, style, ...pressableProps }) {
   const { haptics } = useServices();
-  const scale = useSharedValue(1);
-  const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   function handlePress() {
     haptics.playLightImpact();
@@ -17,14 +12,16 @@ export function ScalePressable({ role = 'button', label, onPress, style, ...pres
   }
 
   return (
-    <AnimatedPressable
+    <Pressable
       role={role}
       aria-label={label}
       onPress={handlePress}
-      onPressIn={() => scale.set(withTiming(MOTION.pressedScale, { duration: MOTION.pressMs }))}
-      onPressOut={() => scale.set(withTiming(1, { duration: MOTION.pressMs }))}
-      style={[style, scaleStyle]}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.8, transform: [{ scale: MOTION.pressedScale }] },
+});

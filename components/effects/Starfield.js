@@ -1,4 +1,4 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { COLORS } from '../../constants/theme';
@@ -21,7 +21,7 @@ function buildStarPath({ seed, starCount }, width, height) {
 }
 
 /** The static night sky behind every screen. */
-export const Starfield = memo(function Starfield({ width, height }) {
+export function Starfield({ width, height }) {
   const skyId = useId();
   const glowId = useId();
 
@@ -59,7 +59,7 @@ export const Starfield = memo(function Starfield({ width, height }) {
       </Svg>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },

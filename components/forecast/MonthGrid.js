@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, COLORS, RADII, SCORE_COLORS, SPACING } from '../../constants/theme';
 import { getMonthStart } from '../../engine/time/calendar';
@@ -38,8 +37,9 @@ function InactiveCell({ date, isInMonth }) {
   );
 }
 
-/** A calendar of the month that starts on `monthStart`. Each of `vibes` is a day that opens. */
-export const MonthGrid = memo(function MonthGrid({ monthStart, vibes }) {
+/** A calendar of the month that `vibes` belong to. Each of them is a day that opens. */
+export function MonthGrid({ vibes }) {
+  const monthStart = getMonthStart(vibes[0].date);
   const { formatDate } = useDateFormat();
   const today = useToday();
   const firstWeekdayIndex = useClockStore((state) => state.firstWeekdayIndex);
@@ -79,7 +79,7 @@ export const MonthGrid = memo(function MonthGrid({ monthStart, vibes }) {
       ))}
     </View>
   );
-});
+}
 
 const centered = { alignItems: 'center', justifyContent: 'center' };
 

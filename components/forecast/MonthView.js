@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { FORECAST_MONTH_COUNT } from '../../engine/reading/limits';
@@ -21,8 +21,7 @@ export function MonthView() {
   const { formatDate } = useDateFormat();
   const [monthIndex, setMonthIndex] = useState(0);
   const monthStart = addMonthsToDate(getMonthStart(useToday()), monthIndex);
-  const gridMonthStart = useDeferredValue(monthStart);
-  const { value: vibes, hasFailed, retry } = useMonthVibes(gridMonthStart);
+  const { value: vibes, hasFailed, retry } = useMonthVibes(monthStart);
   if (hasFailed) {
     return <CalculationFailure onRetry={retry} />;
   }
@@ -47,7 +46,7 @@ export function MonthView() {
             onPress={() => setMonthIndex(monthIndex + 1)}
           />
         </Row>
-        <MonthGrid monthStart={gridMonthStart} vibes={vibes} />
+        <MonthGrid vibes={vibes} />
         <Caption isCentered>One dot is a demanding day, five an easy one.</Caption>
       </Card>
       {vibes.length > 1 && <MonthHighlights vibes={vibes} />}

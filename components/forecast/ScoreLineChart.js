@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { CurveType, LineChart } from 'react-native-gifted-charts';
 import { COLORS, SCORE_COLORS, SPACING } from '../../constants/theme';
 import { MAX_SCORE, SCORES } from '../../engine/reading/limits';
 import { useDateFormat } from '../../hooks/useDateFormat';
@@ -15,6 +14,8 @@ const PLOT_TOP_MARGIN = 8;
 
 /** The Vibe scores of `readings` as a line, `width` dp wide. */
 export function ScoreLineChart({ readings, width }) {
+  // Required here, so that the library loads behind the skeleton and not during the tap on the tab.
+  const { CurveType, LineChart } = require('react-native-gifted-charts');
   const { formatDate } = useDateFormat();
   const plotWidth = width - SCALE_WIDTH;
   const spacing = plotWidth / readings.length;

@@ -3,7 +3,6 @@ import { hasBirthTime } from '../../engine/chart/natalChart';
 import { getLastForecastDate } from '../../engine/reading/limits';
 import { findYearTransits } from '../../engine/transits/yearAhead';
 import { useCalculation } from '../../hooks/useCalculation';
-import { useIncrementalList } from '../../hooks/useIncrementalList';
 import { useNatalChart, useToday, useZoneName } from '../../hooks/useStores';
 import { formatTransit } from '../../utils/chartFormat';
 import { getDateRangeBounds } from '../../utils/intervals';
@@ -15,16 +14,15 @@ import { YearTimeline } from './YearTimeline';
 import { YearTransitCard } from './YearTransitCard';
 
 function YearTransits({ transits, year, isApproximate }) {
-  const renderedTransits = useIncrementalList(transits, 1);
   return (
-    <FadeUpGroup>
+    <FadeUpGroup initialCount={2}>
       <Card isHero>
         <Overline>The next 12 months</Overline>
         <Heading>What shapes your year</Heading>
         <YearTimeline transits={transits} year={year} />
         <Caption>A bar shows when a transit is active, and a diamond when it is exact.</Caption>
       </Card>
-      {renderedTransits.map((transit) => (
+      {transits.map((transit) => (
         <YearTransitCard
           key={formatTransit(transit)}
           transit={transit}

@@ -11,7 +11,7 @@ export function PointView({ natalChart, point }) {
   const { birthUtc } = useProfile();
   const signs = listPossibleSigns({ natalChart, birthUtc, point });
   return (
-    <FadeUpGroup>
+    <FadeUpGroup initialCount={2}>
       <PointHeader
         point={point}
         signs={signs}

@@ -20,7 +20,7 @@ export function ReadingView({ day, children }) {
   const openHit = (rank) => openTransits(day, rank);
 
   return (
-    <FadeUpGroup>
+    <FadeUpGroup initialCount={2}>
       <VibeSummary reading={reading}>
         {reading.date >= today && <WeekMarkChip date={reading.date} />}
         {!isSaved && <Chip label="Preview" color={COLORS.goldLight} />}

@@ -1,23 +1,22 @@
-import { StyleSheet, View } from 'react-native';
-import { applyOpacity, COLORS, RADII, SCORE_COLORS } from '../../constants/theme';
-import { SCORES } from '../../engine/reading/limits';
+import { StyleSheet, Text, View } from 'react-native';
+import { applyOpacity, COLORS, SCORE_COLORS } from '../../constants/theme';
+import { MAX_SCORE } from '../../engine/reading/limits';
 import { AppText } from '../ui/AppText';
 
-const EMPTY_DOT_COLOR = applyOpacity(COLORS.text, 0.18);
+const DOT = '•';
 
-/** Five dots, of which `score` are filled. The control around it speaks the score. */
-export function ScoreMeter({ score, dotSize = 6 }) {
-  const getDotStyle = (value) => ({
-    width: dotSize,
-    height: dotSize,
-    backgroundColor: value <= score ? SCORE_COLORS[score] : EMPTY_DOT_COLOR,
-  });
+/** Five dots, of which `score` are filled. They are text, which costs far less than five views. */
+export function ScoreMeter({ score, fontSize = 22 }) {
   return (
-    <View style={styles.meter}>
-      {SCORES.map((value) => (
-        <View key={value} style={[styles.dot, getDotStyle(value)]} />
-      ))}
-    </View>
+    <AppText
+      aria-hidden
+      allowFontScaling={false}
+      color={SCORE_COLORS[score]}
+      style={[styles.meter, { fontSize }]}
+    >
+      {DOT.repeat(score)}
+      <Text style={styles.emptyDots}>{DOT.repeat(MAX_SCORE - score)}</Text>
+    </AppText>
   );
 }
 
@@ -35,6 +34,6 @@ export function ScoreDots({ score }) {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center' },
-  meter: { flexDirection: 'row', gap: 2 },
-  dot: { borderRadius: RADII.pill },
+  meter: { marginVertical: -7 },
+  emptyDots: { color: applyOpacity(COLORS.text, 0.18) },
 });

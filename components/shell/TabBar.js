@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { applyOpacity, COLORS, GRADIENTS, RADII, TAB_BAR } from '../../constants/theme';
 import { useContentLayout } from '../../hooks/useContentLayout';
@@ -17,7 +17,9 @@ const TABS = [
 const MAX_BAR_WIDTH = 480;
 const INDICATOR_WIDTH = 26;
 const INDICATOR_SPRING = { duration: 350, dampingRatio: 0.75 };
-const PILL_GRADIENT = GRADIENTS.hero.map((color) => applyOpacity(color, 0.96));
+// Android draws no blur behind the pill, so content would show through it sharply.
+const PILL_OPACITY = Platform.OS === 'android' ? 0.98 : 0.88;
+const PILL_GRADIENT = GRADIENTS.hero.map((color) => applyOpacity(color, PILL_OPACITY));
 const SCRIM_GRADIENT = [COLORS.transparent, COLORS.background];
 
 function SelectionIndicator({ centerX }) {

@@ -8,8 +8,14 @@ import { Row } from './Row';
 
 const MAX_QUERY_LENGTH = 120;
 
-export function SearchField({ label, value, onChangeText, ...inputProps }) {
+export function SearchField({ label, value, onChangeText, onFocus }) {
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus() {
+    setIsFocused(true);
+    onFocus?.();
+  }
+
   return (
     <Row style={[fieldStyles.frame, isFocused && fieldStyles.focused, styles.frame]}>
       <Icon name="search-outline" />
@@ -20,13 +26,12 @@ export function SearchField({ label, value, onChangeText, ...inputProps }) {
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
-        onFocus={() => setIsFocused(true)}
+        onFocus={handleFocus}
         onBlur={() => setIsFocused(false)}
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
         style={[fieldStyles.text, styles.input]}
-        {...inputProps}
       />
       {value !== '' && (
         <IconButton icon="close" label="Clear search" onPress={() => onChangeText('')} />

@@ -10,6 +10,7 @@ const defineCard = (height) => ({ width: '100%', height });
 const SHAPES_BY_LAYOUT = {
   dial: [defineCircle(180), defineLine('80%'), defineLine('50%'), defineCard(280), defineCard(160)],
   wheel: [defineLine('56%'), defineCard(64), defineCircle(280), defineCard(50), defineCard(240)],
+  form: [defineCard(66), defineCard(58), defineCard(58), defineCard(50), defineCard(140)],
   list: [defineCard(260), defineCard(96), defineCard(96), defineCard(96), defineCard(96)],
 };
 

@@ -30,6 +30,12 @@ test('returns the new zone after the device zone changes', () => {
   expect(clock.getZoneName()).toBe('Asia/Tokyo');
 });
 
+test("returns Intl's default zone when Intl does not know the system's name for it", () => {
+  getCalendars.mockReturnValue([{ ...CALENDAR, timeZone: 'Atlantic/Unknown' }]);
+
+  expect(clock.getZoneName()).toBe(new Intl.DateTimeFormat().resolvedOptions().timeZone);
+});
+
 test('returns the preferred language and the clock format', () => {
   expect(clock.getLocaleSettings()).toMatchObject({ languageTag: 'en-GB', uses24HourClock: true });
 });

@@ -39,7 +39,7 @@ export async function openPreview(page, { scenario = 'sample', path = '/', now }
   await waitForContent(page);
 }
 
-export async function pickBirthDate(page, date) {
+async function pickBirthDate(page, date) {
   await pressButton(page, /^Birth date/);
   await fillField(page, 'Date', date);
   await pressButton(page, 'Done');

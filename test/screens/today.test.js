@@ -11,13 +11,7 @@ import {
   throwInjectedError,
 } from '../support/renderApp';
 import { listButtonLabels, queryTab } from '../support/screenQueries';
-import {
-  performAction,
-  pickValue,
-  pressButton,
-  reopenFromBackground,
-  selectTab,
-} from '../support/userActions';
+import { pickValue, pressButton, reopenFromBackground, selectTab } from '../support/userActions';
 
 const listSavedDates = (services) => readStoredData(services).readings.map(({ date }) => date);
 
@@ -60,10 +54,10 @@ describe('the date stepper', () => {
     expect(screen.getByText('Saturday, January 9')).toBeVisible();
   });
 
-  test('returns to today when a notification is tapped', async () => {
-    const { notifier } = await launchApp();
+  test('returns to today when the app is reopened', async () => {
+    const services = await launchApp();
     await pressButton('Next day');
-    await performAction(notifier.tapNotification);
+    await reopenFromBackground(services);
 
     expect(screen.getByText('Saturday, January 9')).toBeVisible();
   });

@@ -16,8 +16,7 @@ import { computeDayVibe } from '../vibe';
 const EXAMPLE_DAY = { date: '2027-01-09', zoneName: 'America/New_York' };
 const SENTENCE = expect.stringMatching(/^\S.+[.?]”?$/);
 
-/** Matches a missing value or sentence, but not the English word "undefined" inside a sentence. */
-const MISSING_VALUE_PATTERN = /NaN|undefined(?! [a-z])/;
+const MISSING_VALUE_PATTERN = /NaN|undefined/;
 
 const COMPLETE_READING = {
   date: expect.any(String),

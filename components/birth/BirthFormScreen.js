@@ -10,6 +10,7 @@ import { Button } from '../ui/Button';
 import { Divider } from '../ui/Card';
 import { FormContent, Screen, ScreenFooter } from '../ui/Screen';
 import { StackHeader } from '../ui/ScreenHeader';
+import { DeferredContent } from '../ui/Skeleton';
 import { TextField } from '../ui/TextField';
 import { BirthMomentFields } from './BirthMomentFields';
 import { BirthplaceFields } from './BirthplaceFields';
@@ -20,8 +21,7 @@ import { NEXT_STEP_MESSAGES } from './formMessages';
 /** The share of the window kept free under the focused field, for search results and errors. */
 const KEYBOARD_CLEARANCE_RATIO = 0.24;
 
-/** Creates the birth data, or edits `profile`. `notice` precedes the fields and `children` follow. */
-export function BirthForm({ title, profile = null, notice, children }) {
+function BirthForm({ title, profile = null, notice, children }) {
   const { height } = useWindowDimensions();
   const { draft, setDraft, validation, hasUnsavedChanges, hasSaveFailed, saveDraft } =
     useBirthForm(profile);
@@ -38,8 +38,7 @@ export function BirthForm({ title, profile = null, notice, children }) {
   }, [hasCityQuestion]);
 
   return (
-    <Screen>
-      <StackHeader title="Birth data" termKeys={SCREEN_TERMS.birthData} />
+    <>
       <FormContent ref={scrollRef} bottomOffset={height * KEYBOARD_CLEARANCE_RATIO}>
         <Heading variant="title">{title}</Heading>
         {notice}
@@ -87,6 +86,18 @@ export function BirthForm({ title, profile = null, notice, children }) {
         <Button label="Save" disabled={!birthData} onPress={saveDraft} />
       </ScreenFooter>
       <DiscardGuard isActive={hasUnsavedChanges} />
+    </>
+  );
+}
+
+/** Creates the birth data, or edits `profile`. `notice` precedes the fields and `children` follow. */
+export function BirthFormScreen(formProps) {
+  return (
+    <Screen>
+      <StackHeader title="Birth data" termKeys={SCREEN_TERMS.birthData} />
+      <DeferredContent layout="form">
+        <BirthForm {...formProps} />
+      </DeferredContent>
     </Screen>
   );
 }
