@@ -24,7 +24,7 @@ function createPlatformProject(platform) {
     transform: {
       '\\.[jt]sx?$': [
         'babel-jest',
-        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
       ],
     },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
@@ -45,6 +45,8 @@ const nodeProject = {
 
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
   // With a cold cache, the first screen test of a worker also transforms React Native.
   testTimeout: 300_000,
 };

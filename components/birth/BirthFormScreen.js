@@ -4,7 +4,7 @@ import { SCREEN_TERMS } from '../../constants/screenTerms';
 import { changeBirthMoment } from '../../engine/birth/birthDraft';
 import { MAX_LABEL_LENGTH } from '../../engine/birth/profile';
 import { useBirthForm } from '../../hooks/useBirthForm';
-import { Caption, Heading } from '../ui/AppText';
+import { Caption, Title } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Divider } from '../ui/Card';
@@ -40,7 +40,7 @@ function BirthForm({ title, profile = null, notice, children }) {
   return (
     <>
       <FormContent ref={scrollRef} bottomOffset={height * KEYBOARD_CLEARANCE_RATIO}>
-        <Heading variant="title">{title}</Heading>
+        <Title>{title}</Title>
         {notice}
         <TextField
           label="Name (optional)"

@@ -57,6 +57,6 @@ export function BirthMomentFields({ draft, invalidFields, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  fields: { flexDirection: 'row', gap: SPACING.md },
   toggle: { paddingHorizontal: SPACING.xs, marginTop: SPACING.xs, marginBottom: -SPACING.sm },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { ScalePressable } from '../effects/ScalePressable';
 import { AppText, Caption } from '../ui/AppText';
 import { useDateTimePicker } from '../ui/DateTimePicker';
@@ -10,6 +11,7 @@ import { RowFill } from '../ui/Row';
 
 /** A form field that opens the system's date or time picker. */
 export function PickerField({ label, icon, valueText, error, disabled, ...pickerOptions }) {
+  const { isCompact } = useContentLayout();
   const { openPicker, pickerElement, pickerError } = useDateTimePicker({
     title: label,
     ...pickerOptions,
@@ -32,7 +34,7 @@ export function PickerField({ label, icon, valueText, error, disabled, ...picker
             {valueText ?? 'Choose'}
           </AppText>
         </RowFill>
-        {!disabled && <Icon name={icon} size={19} />}
+        {!disabled && !isCompact && <Icon name={icon} size={19} />}
       </ScalePressable>
       <FieldMessage error={pickerError ?? error} />
       {pickerElement}
@@ -41,7 +43,7 @@ export function PickerField({ label, icon, valueText, error, disabled, ...picker
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, flexBasis: 160 },
+  container: { flex: 1 },
   field: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -11,7 +11,7 @@ import { RowFill } from '../ui/Row';
 import { Screen, ScreenFooter, ScrollContent } from '../ui/Screen';
 
 /** The height in dp of the text, the privacy note and the footer. The emblem takes the rest. */
-const RESERVED_HEIGHT = 420;
+const RESERVED_HEIGHT = 385;
 const MIN_EMBLEM_SIZE = 120;
 const MAX_EMBLEM_SIZE = 480;
 

@@ -4,7 +4,7 @@ import { useNatalChart, useProfile } from '../../hooks/useStores';
 import { formatBirthSummary } from '../../utils/birthFormat';
 import { FadeUpGroup } from '../effects/FadeUpGroup';
 import { openBirthDataEditor } from '../shell/navigation';
-import { Caption, Heading } from '../ui/AppText';
+import { Caption, Title } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { PlacementTiles } from './PlacementTiles';
 import { PointTable } from './PointTable';
@@ -18,9 +18,7 @@ export function ChartView() {
   return (
     <FadeUpGroup>
       <View>
-        <Heading variant="title" isCentered>
-          Your birth chart
-        </Heading>
+        <Title isCentered>Your birth chart</Title>
         <Caption isCentered>{formatBirthSummary(profile, dateFormat, 'long')}</Caption>
       </View>
       <PlacementTiles natalChart={natalChart} birthUtc={profile.birthUtc} />

@@ -23,7 +23,7 @@ function ForecastCell({ date, vibeScore, label, isToday }) {
         <AppText variant="bodyStrong" isDense>
           {getDayOfMonth(date)}
         </AppText>
-        <ScoreMeter score={vibeScore} dotSize={4} />
+        <ScoreMeter score={vibeScore} fontSize={17} />
       </View>
     </ScalePressable>
   );

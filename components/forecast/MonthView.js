@@ -55,7 +55,7 @@ export function MonthView() {
 }
 
 const styles = StyleSheet.create({
-  calendar: { paddingHorizontal: SPACING.md, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  calendar: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
   // At 320 dp, seven 44 dp columns need the gutters too.
   compactCalendar: { marginHorizontal: -SPACING.md, paddingHorizontal: 1 },
 });

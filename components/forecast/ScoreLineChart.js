@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SCORE_COLORS, SPACING } from '../../constants/theme';
+import { COLORS, SCORE_COLORS } from '../../constants/theme';
 import { MAX_SCORE, SCORES } from '../../engine/reading/limits';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { Caption } from '../ui/AppText';
 import { Row } from '../ui/Row';
 
-const SECTION_HEIGHT = 30;
-const SECTION_COUNT = MAX_SCORE - 1;
+const SECTION_HEIGHT = 27;
 const SCALE_WIDTH = 14;
 
 /** gifted-charts draws its top rule this far below the top of its view. */
@@ -22,9 +21,8 @@ export function ScoreLineChart({ readings, width }) {
   const summary = readings
     .map(({ date, vibeScore }) => `${formatDate(date, 'weekday')} ${vibeScore}`)
     .join(', ');
-  // The axis starts at score 1, which the chart plots as 0.
   const points = readings.map(({ vibeScore }) => ({
-    value: vibeScore - 1,
+    value: vibeScore,
     dataPointColor: SCORE_COLORS[vibeScore],
   }));
 
@@ -41,9 +39,9 @@ export function ScoreLineChart({ readings, width }) {
         <LineChart
           data={points}
           width={plotWidth}
-          height={SECTION_HEIGHT * SECTION_COUNT}
-          maxValue={SECTION_COUNT}
-          noOfSections={SECTION_COUNT}
+          height={SECTION_HEIGHT * MAX_SCORE}
+          maxValue={MAX_SCORE}
+          noOfSections={MAX_SCORE}
           spacing={spacing}
           initialSpacing={spacing / 2}
           endSpacing={0}
@@ -60,7 +58,7 @@ export function ScoreLineChart({ readings, width }) {
           endOpacity={0}
           rulesType="solid"
           rulesColor={COLORS.divider}
-          xAxisColor={COLORS.divider}
+          xAxisColor={COLORS.transparent}
           hideYAxisText
           yAxisLabelWidth={0}
           yAxisThickness={0}
@@ -88,7 +86,8 @@ const styles = StyleSheet.create({
   plot: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    height: PLOT_TOP_MARGIN + SECTION_HEIGHT * SECTION_COUNT + SPACING.lg,
+    height: PLOT_TOP_MARGIN + SECTION_HEIGHT * MAX_SCORE,
+    marginTop: SPACING.sm,
     pointerEvents: 'none',
   },
   scale: {

@@ -3,7 +3,7 @@ import { findVibeExtremes } from '../../engine/reading/vibeExtremes';
 import { useContentLayout } from '../../hooks/useContentLayout';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useWeek } from '../../hooks/useDay';
-import { getWeekHeadline } from '../../utils/weekHeadline';
+import { getWeekHeadline, isFlatWeek } from '../../utils/weekHeadline';
 import { FadeUpGroup } from '../effects/FadeUpGroup';
 import { Caption, Heading, Overline } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -21,7 +21,6 @@ export function WeekView() {
 
   const readings = days.map((day) => day.reading);
   const dates = readings.map((reading) => reading.date);
-  const isFlat = readings.every(({ vibeScore }) => vibeScore === readings[0].vibeScore);
   const extremes = findVibeExtremes(readings);
   const marksByDate = {
     [extremes.easiestDate]: { label: 'Easiest', color: COLORS.green },
@@ -34,9 +33,9 @@ export function WeekView() {
         <Overline>
           {formatDate(dates[0], 'short')} – {formatDate(dates.at(-1), 'short')}
         </Overline>
-        <Heading>{getWeekHeadline(dates, extremes)}</Heading>
+        <Heading>{getWeekHeadline(readings)}</Heading>
         <ScoreLineChart readings={readings} width={contentWidth - 2 * SPACING.card} />
-        {isFlat && (
+        {isFlatWeek(readings) && (
           <Caption>Every day has the same score, so the labels compare finer differences.</Caption>
         )}
       </Card>

@@ -27,7 +27,7 @@ export function HistoryHeader({ summaries }) {
         <ListRow
           leading={<Badge icon="create-outline" color={COLORS.teal} />}
           title="Your journal"
-          subtitle="Search and edit what you wrote"
+          subtitle="Search and edit your notes"
           onPress={() => router.navigate('/journal')}
         />
       </ListCard>

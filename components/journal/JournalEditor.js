@@ -6,7 +6,7 @@ import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useJournalEntry } from '../../hooks/useJournalEntry';
 import { useJournalStore } from '../../hooks/useStores';
-import { Heading, Overline } from '../ui/AppText';
+import { Overline, Title } from '../ui/AppText';
 import { Button, TextButton } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { FormContent, Screen } from '../ui/Screen';
@@ -46,7 +46,7 @@ export function JournalEditor({ date }) {
       <FormContent>
         <View>
           <Overline>{formatNearbyDate(date, 'full')}</Overline>
-          <Heading variant="title">How did the day feel?</Heading>
+          <Title>How did the day feel?</Title>
         </View>
         <MoodPicker value={entry.mood} onChange={(mood) => editEntry({ ...entry, mood })} />
         <JournalSaveBanner />

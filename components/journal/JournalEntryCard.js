@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SCORE_COLORS, SPACING } from '../../constants/theme';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { formatMood } from '../../utils/readingFormat';
 import { joinSpokenParts } from '../../utils/textFormat';
@@ -9,10 +10,11 @@ import { openJournalEntry } from '../shell/navigation';
 import { AppText, Paragraph } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { Row, RowFill } from '../ui/Row';
+import { Row } from '../ui/Row';
 
 export const JournalEntryCard = memo(function JournalEntryCard({ date, mood, note }) {
   const { formatNearbyDate } = useDateFormat();
+  const { isCompact } = useContentLayout();
   const dateLabel = formatNearbyDate(date, 'full');
   return (
     <ScalePressable
@@ -22,10 +24,8 @@ export const JournalEntryCard = memo(function JournalEntryCard({ date, mood, not
       style={styles.entry}
     >
       <Card style={styles.card}>
-        <Row>
-          <RowFill>
-            <AppText variant="subheading">{dateLabel}</AppText>
-          </RowFill>
+        <Row isSpread isWrapping>
+          <AppText variant="subheading">{isCompact ? formatNearbyDate(date) : dateLabel}</AppText>
           {mood !== null && (
             <Chip label={`${mood} · ${formatMood(mood)}`} color={SCORE_COLORS[mood]} />
           )}

@@ -11,7 +11,7 @@ import {
 } from '../../utils/chartFormat';
 import { buildRadialPath, listAngles } from '../../utils/geometry';
 import { SvgGlow } from '../effects/SvgGlow';
-import { Heading, Overline, Paragraph } from '../ui/AppText';
+import { Overline, Paragraph, Title } from '../ui/AppText';
 import { CenteredSvg } from '../ui/CenteredSvg';
 import { Chip, TermChip } from '../ui/Chip';
 import { GlyphPath } from '../ui/Glyph';
@@ -31,9 +31,9 @@ export function PointHeader({ point, signs, isApproximate }) {
         <GlyphPath name={body} x={0} y={0} size={44} color={COLORS.goldLight} />
       </CenteredSvg>
       <Overline isCentered>{POINT_TEXT[body].keywords}</Overline>
-      <Heading variant="title" isCentered>
+      <Title isCentered>
         {formatBody(body)} in {formatSigns(signs)}
-      </Heading>
+      </Title>
       <Row isCentered isWrapping style={styles.chips}>
         {isApproximate ? (
           <Chip label="Approximate" />

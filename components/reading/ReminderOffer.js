@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useReminderStore } from '../../hooks/useStores';
@@ -39,19 +40,19 @@ export function ReminderOffer({ isAccepted, onAccept }) {
       <Paragraph>
         One notification at {formatTime(dailyTime)}, with nothing from your chart in it.
       </Paragraph>
-      <Row>
-        <RowFill>
-          <TextButton
-            label="No thanks"
-            color={COLORS.textMuted}
-            onPress={() => updatePreferences({ offerAnswered: true })}
-          />
-        </RowFill>
-        <RowFill>
-          <Button label="Remind me" onPress={acceptOffer} />
-        </RowFill>
+      <Row isSpread isWrapping style={styles.actions}>
+        <TextButton
+          label="No thanks"
+          color={COLORS.textMuted}
+          onPress={() => updatePreferences({ offerAnswered: true })}
+        />
+        <Button label="Remind me" onPress={acceptOffer} />
       </Row>
       <ReminderBanners />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { marginTop: SPACING.xs },
+});

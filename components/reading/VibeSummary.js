@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
-import { useContentLayout } from '../../hooks/useContentLayout';
 import { breakHeadline } from '../../utils/textFormat';
-import { Heading, Overline } from '../ui/AppText';
+import { Overline, Title } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Row';
 import { VibeDial } from './VibeDial';
 
 /** The top of a reading. `children` are further chips beside the Moon's sign. */
 export function VibeSummary({ reading, children }) {
-  const { isCompact } = useContentLayout();
   return (
     <View style={styles.container}>
       <VibeDial score={reading.vibeScore} toneWord={reading.toneWord} />
@@ -18,9 +16,7 @@ export function VibeSummary({ reading, children }) {
         <Overline>Vibe</Overline>
         <View style={styles.rule} />
       </Row>
-      <Heading variant={isCompact ? 'heading' : 'title'} isCentered>
-        {breakHeadline(reading.vibeText)}
-      </Heading>
+      <Title isCentered>{breakHeadline(reading.vibeText)}</Title>
       <Row isCentered isWrapping style={styles.chips}>
         <Chip label={`Moon in ${reading.moonSign}`} />
         {children}

@@ -3,7 +3,7 @@ import markImage from '../../assets/brand/mark.png';
 import { SPACING } from '../../constants/theme';
 import { useServices } from '../../hooks/useServices';
 import { FadeUpGroup } from '../effects/FadeUpGroup';
-import { Caption, Heading } from '../ui/AppText';
+import { Caption, Title } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { TextCard } from '../ui/TextCard';
 
@@ -36,7 +36,7 @@ export function AboutView() {
     <FadeUpGroup>
       <View style={styles.header}>
         <Image aria-hidden source={markImage} style={styles.emblem} />
-        <Heading variant="title">Ownsky</Heading>
+        <Title>Ownsky</Title>
         <Caption>Version {appVersion}</Caption>
       </View>
       {TOPICS.map(({ icon, title, text }) => (

@@ -58,7 +58,7 @@ export function ShareView({ reading }) {
           </View>
         </View>
       </View>
-      <Caption isCentered>No name, birth data or placement is in this image.</Caption>
+      <Caption isCentered>It shows no name, birth data or placement.</Caption>
       <Button
         label="Share image"
         icon="share-outline"

@@ -15,6 +15,7 @@ const TABS = [
 ];
 
 const MAX_BAR_WIDTH = 480;
+const BAR_PADDING = 6;
 const INDICATOR_WIDTH = 26;
 const INDICATOR_SPRING = { duration: 350, dampingRatio: 0.75 };
 // Android draws no blur behind the pill, so content would show through it sharply.
@@ -34,6 +35,7 @@ export function TabBar({ state, navigation }) {
   const { width } = useWindowDimensions();
   const { bottomMargin } = useContentLayout();
   const barWidth = Math.min(width - 2 * TAB_BAR.margin, MAX_BAR_WIDTH);
+  const tabWidth = (barWidth - 2 * BAR_PADDING) / TABS.length;
   const selectedIndex = TABS.findIndex((tab) => tab.routeName === state.routes[state.index].name);
 
   function selectTab(routeName) {
@@ -49,7 +51,7 @@ export function TabBar({ state, navigation }) {
         <BlurView tint="dark" intensity={40} style={styles.pill}>
           <LinearGradient colors={PILL_GRADIENT} style={StyleSheet.absoluteFill} />
         </BlurView>
-        <SelectionIndicator centerX={((selectedIndex + 0.5) * barWidth) / TABS.length} />
+        <SelectionIndicator centerX={BAR_PADDING + (selectedIndex + 0.5) * tabWidth} />
         {TABS.map(({ routeName, ...itemProps }, index) => (
           <TabBarItem
             key={routeName}
@@ -68,7 +70,12 @@ const bottomEdge = { position: 'absolute', left: 0, right: 0, bottom: 0 };
 const styles = StyleSheet.create({
   container: { ...bottomEdge, alignItems: 'center', pointerEvents: 'box-none' },
   scrim: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  bar: { flexDirection: 'row', alignItems: 'flex-end', pointerEvents: 'box-none' },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingHorizontal: BAR_PADDING,
+    pointerEvents: 'box-none',
+  },
   pill: {
     ...bottomEdge,
     height: TAB_BAR.height,

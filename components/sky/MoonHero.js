@@ -5,7 +5,7 @@ import { useContentLayout } from '../../hooks/useContentLayout';
 import { formatOwnHouse } from '../../utils/chartFormat';
 import { formatIllumination } from '../../utils/skyFormat';
 import { joinDetails } from '../../utils/textFormat';
-import { Heading, Paragraph } from '../ui/AppText';
+import { Paragraph, Title } from '../ui/AppText';
 import { TermChip } from '../ui/Chip';
 import { Row } from '../ui/Row';
 import { MoonDisc } from './MoonDisc';
@@ -19,9 +19,7 @@ export function MoonHero({ phase, moon }) {
       <View accessible role="img" aria-label={`The Moon: ${phase.phaseName}, ${illumination}`}>
         <MoonDisc phase={phase} size={isCompact ? 210 : 272} />
       </View>
-      <Heading variant="title" isCentered>
-        {phase.phaseName}
-      </Heading>
+      <Title isCentered>{phase.phaseName}</Title>
       <Row isCentered isWrapping>
         <TermChip label={illumination} color={COLORS.goldLight} termKey="illumination" />
         <TermChip

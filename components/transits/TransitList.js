@@ -4,7 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useIncrementalList } from '../../hooks/useIncrementalList';
 import { formatCount } from '../../utils/textFormat';
-import { Heading, Overline } from '../ui/AppText';
+import { Overline, Title } from '../ui/AppText';
 import { TransitCard } from './TransitCard';
 
 /** Enough cards after the selected one to fill a screen, so that it can scroll to the top. */
@@ -30,7 +30,7 @@ export function TransitList({ day, selectedRank, scrollRef }) {
     <>
       <View style={styles.header}>
         <Overline>{formatNearbyDate(date, 'full')}</Overline>
-        <Heading variant="title">{formatCount(hits.length, 'transit')}, strongest first</Heading>
+        <Title>{formatCount(hits.length, 'transit')}, strongest first</Title>
       </View>
       {renderedHits.map((hit) => {
         const isSelected = hit.rank === selectedRank;

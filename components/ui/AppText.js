@@ -1,5 +1,6 @@
 import { Dimensions, StyleSheet, Text } from 'react-native';
 import { COLORS, FONTS, MAX_FONT_SCALES, TEXT_VARIANTS } from '../../constants/theme';
+import { useContentLayout } from '../../hooks/useContentLayout';
 
 /** Scales by hand, because Android does not apply `maxFontSizeMultiplier` to the line height. */
 function getDenseSize(textStyle) {
@@ -42,6 +43,12 @@ export function Paragraph(textProps) {
 
 export function Heading(textProps) {
   return <AppText role="heading" variant="heading" {...textProps} />;
+}
+
+/** A screen's largest heading, one step smaller on a compact screen. */
+export function Title(textProps) {
+  const { isCompact } = useContentLayout();
+  return <Heading variant={isCompact ? 'heading' : 'title'} {...textProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { applyOpacity, COLORS, RADII, SIZES, SPACING } from '../../constants/theme';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { useGlossary } from '../../hooks/useGlossary';
 import { ScalePressable } from '../effects/ScalePressable';
 import { AppText } from './AppText';
 
 export function Chip({ label, color = COLORS.violet }) {
+  const { isCompact } = useContentLayout();
   return (
-    <View style={[styles.chip, { backgroundColor: applyOpacity(color, 0.14) }]}>
-      <AppText variant="captionStrong" color={color}>
+    <View
+      style={[
+        styles.chip,
+        isCompact && styles.compactChip,
+        { backgroundColor: applyOpacity(color, 0.14) },
+      ]}
+    >
+      <AppText variant="captionStrong" color={color} style={isCompact && styles.compactLabel}>
         {label}
       </AppText>
     </View>
@@ -36,5 +44,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,
   },
+  compactChip: { paddingHorizontal: SPACING.sm },
+  compactLabel: { fontSize: 12 },
   touchTarget: { maxWidth: '100%', minHeight: SIZES.touchTarget, justifyContent: 'center' },
 });

@@ -42,7 +42,7 @@ export function ConfirmDialog({
           <Paragraph>{message}</Paragraph>
           {children}
         </ScrollView>
-        <View style={styles.actions}>
+        <View style={[styles.actions, cancelLabel && styles.actionsWithCancel]}>
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.borderStrong,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.card },
-  actions: { gap: SPACING.xs, padding: SPACING.card, paddingBottom: SPACING.md },
+  actions: { gap: SPACING.xs, padding: SPACING.card },
+  actionsWithCancel: { paddingBottom: SPACING.sm },
 });

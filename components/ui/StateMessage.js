@@ -1,6 +1,7 @@
 import { Image, StyleSheet, View } from 'react-native';
 import markImage from '../../assets/brand/mark.png';
 import { SPACING } from '../../constants/theme';
+import { useContentLayout } from '../../hooks/useContentLayout';
 import { Heading, Paragraph } from './AppText';
 import { Button } from './Button';
 
@@ -8,9 +9,14 @@ export const CALCULATION_FAILURE_TITLE = "Could not compute today's sky";
 
 /** An empty or error state: the emblem, a title, one sentence and one action. */
 export function StateMessage({ title, message, actionLabel, onAction, children }) {
+  const emblemSize = useContentLayout().isCompact ? 72 : 112;
   return (
     <View style={styles.container}>
-      <Image aria-hidden source={markImage} style={styles.emblem} />
+      <Image
+        aria-hidden
+        source={markImage}
+        style={[styles.emblem, { width: emblemSize, height: emblemSize }]}
+      />
       <Heading isCentered>{title}</Heading>
       <Paragraph isCentered style={styles.message}>
         {message}
@@ -42,7 +48,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.lg,
   },
-  emblem: { width: 112, height: 112, marginBottom: SPACING.sm },
+  emblem: { marginBottom: SPACING.sm },
   message: { maxWidth: 290 },
   actions: { minWidth: 220, maxWidth: '100%', marginTop: SPACING.lg, gap: SPACING.sm },
 });

@@ -32,6 +32,7 @@ export const TAB_STATES = {
   'share-long-text': { scenario: 'long-text', path: `/share/${TODAY}` },
 
   'forecast-week': { path: '/forecast' },
+  'forecast-week-score-5': { path: '/forecast', now: '2027-01-05T17:00:00Z' },
   'forecast-week-flat': { path: '/forecast', now: '2027-03-10T17:00:00Z' },
   'forecast-month': { path: '/forecast', interact: (page) => selectOption(page, 'Month') },
   'forecast-year': { path: '/forecast', interact: (page) => selectOption(page, 'Year') },
