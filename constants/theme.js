@@ -35,7 +35,7 @@ export const SCORE_COLORS = {
   5: palette.green,
 };
 
-export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, card: 20, xl: 24, xxl: 32 };
+export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, card: 20, xl: 24 };
 
 export const RADII = { badge: 11, control: 16, card: 22, pill: 999 };
 

@@ -25,15 +25,22 @@ function getReadingBuilder({ hasLongestText, isCalculationFailing, isRenderFaili
   return hasLongestText ? buildLongestReading : buildReading;
 }
 
+function getCityIndexLoader({ hasUnknownZones, isDatasetFailing }) {
+  if (isDatasetFailing) {
+    return throwScenarioError;
+  }
+  return hasUnknownZones ? () => ({ ...loadCityIndex(), zoneNames: [] }) : loadCityIndex;
+}
+
 /** Returns the browser's stand-ins for the device services, with the faults in `settings`. */
 export async function createPreviewServices(settings) {
-  const { arePermissionsDenied, isDatabaseFailing, isDatasetFailing, isWriteFailing } = settings;
+  const { arePermissionsDenied, isDatabaseFailing, isShareFailing, isWriteFailing } = settings;
   const databaseFile = await loadDatabaseFile({ isWriteFailing });
 
   return {
     openDatabase: isDatabaseFailing ? throwScenarioError : databaseFile.openDatabase,
     deleteDatabase: databaseFile.deleteDatabase,
-    loadCityIndex: isDatasetFailing ? throwScenarioError : loadCityIndex,
+    loadCityIndex: getCityIndexLoader(settings),
     buildReading: getReadingBuilder(settings),
     appVersion: packageJson.version,
     clock: createPreviewClock(settings),
@@ -47,7 +54,7 @@ export async function createPreviewServices(settings) {
       getPosition: async () => (arePermissionsDenied ? { status: 'denied' } : SAMPLE_POSITION),
     },
     datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
-    files: browserFiles,
+    files: isShareFailing ? { ...browserFiles, captureImage: throwScenarioError } : browserFiles,
     authenticator: {
       isAvailable: async () => !arePermissionsDenied,
       authenticate: async (message) => (window.confirm(`${message}?`) ? 'success' : 'canceled'),

@@ -32,6 +32,9 @@ export async function installScenarios(searchParams) {
         settings,
       );
     }
+    if (settings.hasNewerSchema) {
+      file.openDatabase().execSync('PRAGMA user_version = 999');
+    }
     await storeDatabaseFile(file);
   }
 }

@@ -22,5 +22,8 @@ export const SCENARIOS = {
   'failing-calculation': { ...SAMPLE, isCalculationFailing: true },
   'failing-write': { isWriteFailing: true },
   'failing-database': { isDatabaseFailing: true },
+  'failing-share': { ...SAMPLE, isShareFailing: true },
+  'newer-schema': { hasNewerSchema: true },
+  'unknown-zones': { hasUnknownZones: true },
   'failing-render': { ...SAMPLE, isRenderFailing: true },
 };

@@ -2,7 +2,7 @@
 export function parseInstant(instantUtc) {
   const timeMs = Date.parse(instantUtc);
   if (Number.isNaN(timeMs)) {
-    throw new RangeError(`Expected an ISO instant, received ${instantUtc}`);
+    throw new RangeError(`Expected an ISO instant in instantUtc, received ${instantUtc}`);
   }
   return timeMs;
 }

@@ -18,7 +18,7 @@ function useDayLoader() {
       if (!isValidDate(date)) {
         return null;
       }
-      const savedReading = usesCurrentChart ? null : queries.findReading(date);
+      const savedReading = usesCurrentChart && date >= today ? null : queries.findReading(date);
       if (savedReading) {
         const savedChart = queries.readChart(savedReading.chartVersion);
         return { reading: savedReading, natalChart: savedChart, isSaved: true };
@@ -34,7 +34,7 @@ function useDayLoader() {
 
 /**
  * Calculates the day of `date`: its saved reading, else an unsaved one if it is in the forecast
- * range, else null. `usesCurrentChart` ignores the saved reading.
+ * range, else null. `usesCurrentChart` ignores the saved reading, unless the date has passed.
  */
 export function useDay({ date, usesCurrentChart = false }) {
   const loadDay = useDayLoader();

@@ -76,7 +76,7 @@ async function pickFile() {
   const [asset] = assets;
   const importDocument = Platform.OS === 'ios' ? importIosDocument : importAndroidDocument;
   const { file, sizeBytes } = await importDocument(asset);
-  return { name: asset.name, sizeBytes, readText: () => file.text() };
+  return { sizeBytes, readText: () => file.text() };
 }
 
 async function removeTemporaryFiles() {

@@ -5,7 +5,7 @@ import { startLifecycle } from './lifecycle';
 
 /**
  * Opens the database and creates the other stores. After `launchApp`, either `stores` is set, or
- * `failure` is 'newerSchema' or 'openFailed'. Once `stores` is set, `launchApp` and
+ * `failure` is 'newerSchema', 'openFailed' or 'resetFailed'. Once `stores` is set, `launchApp` and
  * `resetDatabase` do nothing.
  */
 export function createLaunchStore(services) {

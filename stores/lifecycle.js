@@ -18,7 +18,7 @@ function startClockTimer(clockStore) {
 }
 
 /**
- * Runs the launch tasks, then keeps the stores in step with the clock and the app's state.
+ * Runs the launch tasks, then keeps the stores synchronized with the clock and the app's state.
  * Returns a function that stops it.
  */
 export function startLifecycle({ services, stores }) {

@@ -1,7 +1,7 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { findSkyEvents } from '../engine/sky/skyEvents';
 import { addDaysToDate } from '../engine/time/calendar';
-import { convertLocalToUtc, getLocalDate } from '../engine/time/zonedTime';
-import { getDateRangeBounds } from '../utils/intervals';
+import { convertLocalToUtc, getDateRangeBounds, getLocalDate } from '../engine/time/zonedTime';
 import { formatSkyEventTitle } from '../utils/skyFormat';
 
 const DAILY_REMINDER_ID = 'daily-reading';
@@ -26,6 +26,13 @@ function listSkyAlerts(dailyTime, { nowUtc, today, zoneName }) {
       };
     })
     .filter(({ triggerUtc }) => triggerUtc > nowUtc);
+}
+
+/** Without exact alarms, Android can deliver the reminder up to an hour after `dailyTime`. */
+export function canReminderBeOverdue(dailyTime, { nowUtc, today, zoneName }) {
+  const dueUtc = convertLocalToUtc({ date: today, time: dailyTime, zoneName });
+  const elapsedMs = Date.parse(nowUtc) - Date.parse(dueUtc);
+  return elapsedMs >= 0 && elapsedMs < millisecondsInHour;
 }
 
 /**

@@ -4,7 +4,7 @@ import {
   readNotificationPreferences,
   saveNotificationPreferences,
 } from '../database/preferenceRepository';
-import { synchronizeNotifications } from './notificationSchedule';
+import { canReminderBeOverdue, synchronizeNotifications } from './notificationSchedule';
 
 const DENIED_PREFERENCES = {
   dailyEnabled: false,
@@ -14,6 +14,16 @@ const DENIED_PREFERENCES = {
 };
 
 const needsPermission = ({ dailyEnabled, skyAlerts }) => dailyEnabled || skyAlerts;
+
+/**
+ * Android's "Force stop" cancels an app's alarms, so a launch clears `scheduledIds` to rebuild the
+ * schedule. It keeps them while the reminder can be overdue, which a rebuild would drop.
+ */
+function readLaunchPreferences(database, clockState) {
+  const preferences = readNotificationPreferences(database);
+  const keepsSchedule = canReminderBeOverdue(preferences.dailyTime, clockState);
+  return keepsSchedule ? preferences : { ...preferences, scheduledIds: [] };
+}
 
 /**
  * Owns the notification preferences and the pending notifications. `pendingChanges` holds the
@@ -82,7 +92,7 @@ export function createReminderStore({ services, database, clockStore, enqueueTas
     }
 
     return {
-      preferences: readNotificationPreferences(database),
+      preferences: readLaunchPreferences(database, clockStore.getState()),
       pendingChanges: {},
       hasUpdateFailed: false,
 

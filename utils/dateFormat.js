@@ -1,6 +1,7 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { lightFormat } from 'date-fns/lightFormat';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { memoizeByGroup } from '../engine/memoize';
 import { countDaysBetween } from '../engine/time/calendar';
 import { getLocalDate, getLocalTime } from '../engine/time/zonedTime';
 
@@ -25,18 +26,12 @@ const NON_GREGORIAN_LANGUAGE_TAG = /^(fa|ps|th|ar-SA)\b/;
 
 const RELATIVE_DAY_NAMES = ['today', 'tomorrow'];
 
-/** Constructing a formatter is slow on Hermes. The key is the language tag and the style. */
-const formatterCache = new Map();
-
-function getFormatter(languageTag, style) {
-  const key = `${languageTag} ${style}`;
-  if (!formatterCache.has(key)) {
-    const locale = NON_GREGORIAN_LANGUAGE_TAG.test(languageTag) ? 'en-GB' : languageTag;
-    const options = { ...OPTIONS_BY_STYLE[style], calendar: 'gregory', timeZone: 'UTC' };
-    formatterCache.set(key, new Intl.DateTimeFormat(locale, options));
-  }
-  return formatterCache.get(key);
-}
+/** Constructing a formatter is slow on Hermes. */
+const getFormatter = memoizeByGroup((languageTag, style) => {
+  const locale = NON_GREGORIAN_LANGUAGE_TAG.test(languageTag) ? 'en-GB' : languageTag;
+  const options = { ...OPTIONS_BY_STYLE[style], calendar: 'gregory', timeZone: 'UTC' };
+  return new Intl.DateTimeFormat(locale, options);
+}, Object.keys(OPTIONS_BY_STYLE).length);
 
 export function getDayOfMonth(date) {
   return Number(date.split('-')[2]);

@@ -1,16 +1,6 @@
-import { getLocalDayBounds } from '../engine/time/zonedTime';
-
 /** Returns the position of `instantUtc` between `startUtc` (0) and `endUtc` (1), clamped. */
 export function getIntervalFraction({ startUtc, endUtc }, instantUtc) {
   const startMs = Date.parse(startUtc);
   const fraction = (Date.parse(instantUtc) - startMs) / (Date.parse(endUtc) - startMs);
   return Math.min(1, Math.max(0, fraction));
-}
-
-/** Returns `{ startUtc, endUtc }` for the local days from `firstDate` to `lastDate`, inclusive. */
-export function getDateRangeBounds({ firstDate, lastDate, zoneName }) {
-  return {
-    startUtc: getLocalDayBounds({ date: firstDate, zoneName }).startUtc,
-    endUtc: getLocalDayBounds({ date: lastDate, zoneName }).endUtc,
-  };
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import { JournalEditor } from '../../components/journal/JournalEditor';
 import { BrokenLinkScreen } from '../../components/shell/BrokenLinkScreen';
-import { isValidDate } from '../../engine/time/calendar';
+import { isStorableDate } from '../../engine/backup/backupSchema';
 
 export default function JournalEntryScreen() {
   const { date } = useLocalSearchParams();
-  return isValidDate(date) ? <JournalEditor date={date} /> : <BrokenLinkScreen />;
+  return isStorableDate(date) ? <JournalEditor date={date} /> : <BrokenLinkScreen />;
 }

@@ -4,11 +4,10 @@ import { computeSkyOverview } from '../../engine/sky/skyOverview';
 import { useCalculation } from '../../hooks/useCalculation';
 import { useContentLayout } from '../../hooks/useContentLayout';
 import { useClockStore } from '../../hooks/useStores';
+import { CalculationFailureBanner } from '../shell/CalculationFailure';
 import { openNatalPoint } from '../shell/navigation';
 import { Caption } from '../ui/AppText';
-import { RetryBanner } from '../ui/Banner';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { CALCULATION_FAILURE_TITLE } from '../ui/StateMessage';
 import { ChartWheel } from './wheel/ChartWheel';
 
 const MAX_WHEEL_SIZE = 540;
@@ -38,7 +37,7 @@ export function WheelPanel({ natalChart }) {
         size={Math.min(contentWidth + SPACING.lg, MAX_WHEEL_SIZE)}
         onSelectBody={openNatalPoint}
       />
-      {hasFailed && <RetryBanner message={CALCULATION_FAILURE_TITLE} onRetry={retry} />}
+      {hasFailed && <CalculationFailureBanner onRetry={retry} />}
       <SegmentedControl
         label="Wheel"
         options={WHEEL_OPTIONS}

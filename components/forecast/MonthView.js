@@ -8,11 +8,11 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useMonthVibes } from '../../hooks/useMonthVibes';
 import { useToday } from '../../hooks/useStores';
 import { FadeUpGroup } from '../effects/FadeUpGroup';
+import { CalculationFailure } from '../shell/CalculationFailure';
 import { Caption, Heading } from '../ui/AppText';
 import { IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row, RowFill } from '../ui/Row';
-import { CalculationFailure } from '../ui/StateMessage';
 import { MonthGrid } from './MonthGrid';
 import { MonthHighlights } from './MonthHighlights';
 
@@ -37,7 +37,7 @@ export function MonthView() {
             onPress={() => setMonthIndex(monthIndex - 1)}
           />
           <RowFill>
-            <Heading isCentered>{formatDate(monthStart, 'monthWithYear')}</Heading>
+            <Heading isCentered>{formatDate(vibes[0].date, 'monthWithYear')}</Heading>
           </RowFill>
           <IconButton
             icon="chevron-forward"

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SCORE_COLORS } from '../../constants/theme';
+import { COLORS, SCORE_COLORS, SPACING } from '../../constants/theme';
 import { MAX_SCORE, SCORES } from '../../engine/reading/limits';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { Caption } from '../ui/AppText';

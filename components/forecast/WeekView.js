@@ -5,9 +5,9 @@ import { useDateFormat } from '../../hooks/useDateFormat';
 import { useWeek } from '../../hooks/useDay';
 import { getWeekHeadline, isFlatWeek } from '../../utils/weekHeadline';
 import { FadeUpGroup } from '../effects/FadeUpGroup';
+import { CalculationFailure } from '../shell/CalculationFailure';
 import { Caption, Heading, Overline } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { CalculationFailure } from '../ui/StateMessage';
 import { ForecastDayCard } from './ForecastDayCard';
 import { ScoreLineChart } from './ScoreLineChart';
 

@@ -1,15 +1,16 @@
 import { useCallback } from 'react';
 import { hasBirthTime } from '../../engine/chart/natalChart';
 import { getLastForecastDate } from '../../engine/reading/limits';
+import { getDateRangeBounds } from '../../engine/time/zonedTime';
 import { findYearTransits } from '../../engine/transits/yearAhead';
 import { useCalculation } from '../../hooks/useCalculation';
 import { useNatalChart, useToday, useZoneName } from '../../hooks/useStores';
 import { formatTransit } from '../../utils/chartFormat';
-import { getDateRangeBounds } from '../../utils/intervals';
 import { FadeUpGroup } from '../effects/FadeUpGroup';
+import { CalculationFailure } from '../shell/CalculationFailure';
 import { Caption, Heading, Overline } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { CalculationFailure, StateMessage } from '../ui/StateMessage';
+import { StateMessage } from '../ui/StateMessage';
 import { YearTimeline } from './YearTimeline';
 import { YearTransitCard } from './YearTransitCard';
 

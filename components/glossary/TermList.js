@@ -2,15 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import GLOSSARY from '../../content/glossary.json';
 import { ASPECTS } from '../../engine/transits/aspects';
+import { useIncrementalList } from '../../hooks/useIncrementalList';
 import { getAspectColor } from '../../utils/astrologyColors';
 import { Heading, Paragraph } from '../ui/AppText';
 import { Divider } from '../ui/Card';
 import { Glyph } from '../ui/Glyph';
 import { Row } from '../ui/Row';
 
+const VISIBLE_TERM_COUNT = 8;
+
 /** The definitions of `termKeys`, or of the whole glossary. */
 export function TermList({ termKeys = Object.keys(GLOSSARY) }) {
-  return termKeys.map((termKey, index) => (
+  return useIncrementalList(termKeys, VISIBLE_TERM_COUNT).map((termKey, index) => (
     <View key={termKey}>
       {index > 0 && <Divider />}
       <View style={styles.term}>

@@ -18,10 +18,12 @@ export function HistoryList() {
   useScrollToTop(listRef);
   const readingQueries = useReadingStore((state) => state.queries);
   const journalQueries = useJournalStore((state) => state.queries);
-  const startDate = getWindowStartDate(useToday(), HISTORY_DAY_COUNT);
+  const today = useToday();
+  const startDate = getWindowStartDate(today, HISTORY_DAY_COUNT);
+  // After westward travel or a clock correction, a reading can be saved for a date after today.
   const summaries = useMemo(
-    () => readingQueries.listSummaries(startDate),
-    [readingQueries, startDate],
+    () => readingQueries.listSummaries(startDate).filter(({ date }) => date <= today),
+    [readingQueries, startDate, today],
   );
   const entryDates = useMemo(
     () => journalQueries.listEntryDates(startDate),

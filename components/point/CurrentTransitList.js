@@ -1,17 +1,16 @@
 import { useDay } from '../../hooks/useDay';
 import { useToday } from '../../hooks/useStores';
+import { CalculationFailureBanner } from '../shell/CalculationFailure';
 import { TransitCard } from '../transits/TransitCard';
 import { Paragraph } from '../ui/AppText';
-import { RetryBanner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Section } from '../ui/Section';
-import { CALCULATION_FAILURE_TITLE } from '../ui/StateMessage';
 
 /** Today's transits to the natal `body` of the current chart. */
 export function CurrentTransitList({ body }) {
   const { value: day, hasFailed, retry } = useDay({ date: useToday(), usesCurrentChart: true });
   if (hasFailed) {
-    return <RetryBanner message={CALCULATION_FAILURE_TITLE} onRetry={retry} />;
+    return <CalculationFailureBanner onRetry={retry} />;
   }
 
   const hits = day.reading.hits.filter((hit) => hit.natalBody === body);

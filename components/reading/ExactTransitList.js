@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme';
 import { hasBirthTime } from '../../engine/chart/natalChart';
 import { getTransitText } from '../../engine/reading/transitText';
+import { getSpeedClass } from '../../engine/transits/aspects';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useExactTransits } from '../../hooks/useExactTransits';
 import { formatTransit } from '../../utils/chartFormat';
@@ -19,7 +20,9 @@ function ExactTransitRow({ transit, hasClockTime }) {
   const { formatInstantTime } = useDateFormat();
   const [isExpanded, setIsExpanded] = useState(false);
   const { headline, contextText } = getTransitText(transit);
-  const time = hasClockTime && formatInstantTime(transit.instantUtc);
+  // A slow planet takes hours to move by the error of its position.
+  const qualifier = getSpeedClass(transit.transitBody) === 'slow' ? 'around\n' : '';
+  const time = hasClockTime && qualifier + formatInstantTime(transit.instantUtc);
 
   return (
     <View>

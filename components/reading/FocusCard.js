@@ -22,7 +22,7 @@ export function FocusCard({ day }) {
       {hits.length > 0 && (
         <View>
           <Caption color={COLORS.violet}>{formatTransit(hits[0])}</Caption>
-          <TransitPeriod hit={hits[0]} day={day} />
+          <TransitPeriod key={formatTransit(hits[0])} hit={hits[0]} day={day} />
         </View>
       )}
     </Card>

@@ -1,6 +1,7 @@
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useRouteDay } from '../../hooks/useRouteDay';
-import { CalculationFailure, StateMessage } from '../ui/StateMessage';
+import { CalculationFailure } from '../shell/CalculationFailure';
+import { StateMessage } from '../ui/StateMessage';
 
 /** Calls `children` with the day that the route names, or explains why there is none. */
 export function RouteDay({ children }) {

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useDay } from '../../hooks/useDay';
 import { useSteppedDate } from '../../hooks/useSteppedDate';
 import { useNatalChart, useReadingStore, useReminderStore } from '../../hooks/useStores';
+import { CalculationFailure } from '../shell/CalculationFailure';
 import { RetryBanner } from '../ui/Banner';
-import { CalculationFailure } from '../ui/StateMessage';
 import { ChartVersionBanner } from './ChartVersionBanner';
 import { DateStepper } from './DateStepper';
 import { ReadingView } from './ReadingView';
@@ -11,9 +11,11 @@ import { ReminderOffer } from './ReminderOffer';
 
 export function TodayView({ today }) {
   const [date, setDate] = useSteppedDate(today);
-  const [usesCurrentChart, setUsesCurrentChart] = useState(false);
+  // The choice belongs to one chart, so another edit or a restore ends it.
+  const [previewedChart, setPreviewedChart] = useState(null);
   const [isOfferAccepted, setIsOfferAccepted] = useState(false);
-  const { chartVersion } = useNatalChart();
+  const natalChart = useNatalChart();
+  const usesCurrentChart = previewedChart === natalChart;
   const hasSaveFailed = useReadingStore((state) => state.hasSaveFailed);
   const saveTodayReading = useReadingStore((state) => state.saveTodayReading);
   const isOfferAnswered = useReminderStore((state) => state.preferences.offerAnswered);
@@ -34,7 +36,8 @@ export function TodayView({ today }) {
   }
 
   const isToday = date === today;
-  const hasEarlierChart = usesCurrentChart || day.natalChart.chartVersion !== chartVersion;
+  const hasEarlierChart =
+    usesCurrentChart || day.natalChart.chartVersion !== natalChart.chartVersion;
   const isOfferShown = day.isSaved && (!isOfferAnswered || isOfferAccepted);
   return (
     <>
@@ -47,7 +50,10 @@ export function TodayView({ today }) {
         />
       )}
       {isToday && hasEarlierChart && (
-        <ChartVersionBanner usesCurrentChart={usesCurrentChart} onChange={setUsesCurrentChart} />
+        <ChartVersionBanner
+          usesCurrentChart={usesCurrentChart}
+          onChange={(isPreviewed) => setPreviewedChart(isPreviewed ? natalChart : null)}
+        />
       )}
       <ReadingView day={day}>
         {isOfferShown && (

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { supportsPlacidus } from '../../engine/birth/profile';
+import { supportsPlacidus } from '../../engine/chart/houses';
 import { useProfile, useProfileStore } from '../../hooks/useStores';
 import { Banner } from '../ui/Banner';
 import { SegmentedControl } from '../ui/SegmentedControl';

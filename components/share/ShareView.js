@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { COLORS, RADII } from '../../constants/theme';
 import { useContentLayout } from '../../hooks/useContentLayout';
 import { useServices } from '../../hooks/useServices';
+import { useLockStore } from '../../hooks/useStores';
 import { Caption } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -18,6 +19,8 @@ export function ShareView({ reading }) {
   const { files } = useServices();
   const { height } = useWindowDimensions();
   const { contentWidth, topPadding, bottomPadding } = useContentLayout();
+  // Drawing the card opens the share sheet, which a link must not achieve behind the app lock.
+  const isLocked = useLockStore((state) => state.isLocked);
   const cardRef = useRef(null);
   const [status, setStatus] = useState('drawing');
 
@@ -50,11 +53,13 @@ export function ShareView({ reading }) {
       <View style={styles.stage}>
         <View style={[styles.frame, frameSize]}>
           <View style={{ transform: [{ scale }] }}>
-            <ShareCard
-              ref={cardRef}
-              reading={reading}
-              onReady={status === 'drawing' ? shareImage : undefined}
-            />
+            {!isLocked && (
+              <ShareCard
+                ref={cardRef}
+                reading={reading}
+                onReady={status === 'drawing' ? shareImage : undefined}
+              />
+            )}
           </View>
         </View>
       </View>

@@ -1,6 +1,6 @@
 import { useSky } from '../../hooks/useSky';
 import { FadeUpGroup } from '../effects/FadeUpGroup';
-import { CalculationFailure } from '../ui/StateMessage';
+import { CalculationFailure } from '../shell/CalculationFailure';
 import { LunationCards } from './LunationCards';
 import { MoonHero } from './MoonHero';
 import { MoonWeek } from './MoonWeek';

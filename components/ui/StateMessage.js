@@ -5,8 +5,6 @@ import { useContentLayout } from '../../hooks/useContentLayout';
 import { Heading, Paragraph } from './AppText';
 import { Button } from './Button';
 
-export const CALCULATION_FAILURE_TITLE = "Could not compute today's sky";
-
 /** An empty or error state: the emblem, a title, one sentence and one action. */
 export function StateMessage({ title, message, actionLabel, onAction, children }) {
   const emblemSize = useContentLayout().isCompact ? 72 : 112;
@@ -26,17 +24,6 @@ export function StateMessage({ title, message, actionLabel, onAction, children }
         {children}
       </View>
     </View>
-  );
-}
-
-export function CalculationFailure({ onRetry }) {
-  return (
-    <StateMessage
-      title={CALCULATION_FAILURE_TITLE}
-      message="Nothing was saved, and your chart and past readings are safe."
-      actionLabel="Retry"
-      onAction={onRetry}
-    />
   );
 }
 

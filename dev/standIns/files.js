@@ -24,7 +24,7 @@ export const browserFiles = {
       return null;
     }
     const [{ file }] = assets;
-    return { name: file.name, sizeBytes: file.size, readText: () => file.text() };
+    return { sizeBytes: file.size, readText: () => file.text() };
   },
 
   async removeTemporaryFiles() {},

@@ -1,6 +1,6 @@
 import { getSignedDifference } from '../angles';
-import { getBirthUtc, supportsPlacidus } from '../birth/profile';
-import { findHouse } from '../chart/houses';
+import { getBirthUtc } from '../birth/profile';
+import { findHouse, supportsPlacidus } from '../chart/houses';
 import { ANGLE_BODIES } from '../chart/keyPlacements';
 import { computeNatalChart, findNatalPoint, hasBirthTime } from '../chart/natalChart';
 import { isEmptyEntry } from '../journal/entries';

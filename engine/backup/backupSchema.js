@@ -31,104 +31,109 @@ const defineRange = (minimum, maximum) =>
 const defineText = (maxLength) => v.pipe(v.string(), v.maxLength(maxLength));
 
 const dateRange = [v.minValue(MIN_BIRTH_DATE), v.maxValue(MAX_DATE)];
-const text = v.pipe(defineText(MAX_TEXT_LENGTH), v.nonEmpty());
-const date = v.pipe(v.string(), v.check(isValidDate), ...dateRange);
-const time = v.pipe(v.string(), v.check(isValidTime));
-const instant = v.pipe(
+const textSchema = v.pipe(defineText(MAX_TEXT_LENGTH), v.nonEmpty());
+const dateSchema = v.pipe(v.string(), v.check(isValidDate), ...dateRange);
+const timeSchema = v.pipe(v.string(), v.check(isValidTime));
+const instantSchema = v.pipe(
   v.string(),
   v.check((value) => new Date(value).toJSON() === value),
 );
-const epochMs = v.pipe(v.number(), v.safeInteger());
-const positiveInteger = v.pipe(defineRange(1, MAX_ORDINAL), v.integer());
-const house = v.pipe(defineRange(1, 12), v.integer());
-const eclipticLongitude = v.pipe(v.number(), v.minValue(0), v.ltValue(360));
+const epochMsSchema = v.pipe(v.number(), v.safeInteger());
+const positiveIntegerSchema = v.pipe(defineRange(1, MAX_ORDINAL), v.integer());
+const houseSchema = v.pipe(defineRange(1, 12), v.integer());
+const eclipticLongitudeSchema = v.pipe(v.number(), v.minValue(0), v.ltValue(360));
 
-const profile = v.object({
+const profileSchema = v.object({
   id: v.literal(PROFILE_ID),
   label: v.nullable(defineText(MAX_LABEL_LENGTH)),
-  birthDate: date,
-  birthTime: v.nullable(time),
+  birthDate: dateSchema,
+  birthTime: v.nullable(timeSchema),
   timeUnknown: v.boolean(),
-  placeName: v.nullable(text),
+  placeName: v.nullable(textSchema),
   latitude: v.pipe(v.number(), v.gtValue(-MAX_LATITUDE), v.ltValue(MAX_LATITUDE)),
   longitude: defineRange(-MAX_LONGITUDE, MAX_LONGITUDE),
-  zoneName: v.nullable(text),
+  zoneName: v.nullable(textSchema),
   utcOffsetMinutes: defineRange(MIN_UTC_OFFSET_MINUTES, MAX_UTC_OFFSET_MINUTES),
-  birthUtc: instant,
+  birthUtc: instantSchema,
   houseSystem: v.picklist(['placidus', 'whole']),
-  chartVersion: positiveInteger,
-  updatedAt: epochMs,
+  chartVersion: positiveIntegerSchema,
+  updatedAt: epochMsSchema,
 });
 
-const natalPoint = v.object({
+const natalPointSchema = v.object({
   body: v.picklist(NATAL_BODIES),
-  longitude: eclipticLongitude,
+  longitude: eclipticLongitudeSchema,
   sign: v.picklist(SIGNS),
   degreeInSign: v.pipe(v.number(), v.minValue(0), v.ltValue(30)),
-  house: v.nullable(house),
+  house: v.nullable(houseSchema),
   retrograde: v.boolean(),
 });
 
-const chart = v.object({
-  chartVersion: positiveInteger,
-  points: v.array(natalPoint),
-  cusps: v.array(v.object({ house, longitude: eclipticLongitude })),
+const chartSchema = v.object({
+  chartVersion: positiveIntegerSchema,
+  points: v.array(natalPointSchema),
+  cusps: v.array(v.object({ house: houseSchema, longitude: eclipticLongitudeSchema })),
 });
 
-const transitHit = v.object({
+const transitHitSchema = v.object({
   transitBody: v.picklist(PLANETS),
   aspect: v.picklist(Object.keys(ASPECTS)),
   natalBody: v.picklist(NATAL_BODIES),
-  house: v.nullable(house),
+  house: v.nullable(houseSchema),
   orb: defineRange(0, MAX_ORB_DEGREES),
   applying: v.boolean(),
   score: defineRange(0, MAX_HIT_SCORE),
-  rank: positiveInteger,
-  contextText: text,
+  rank: positiveIntegerSchema,
+  contextText: textSchema,
 });
 
-const adviceItems = v.pipe(v.array(text), v.maxLength(MAX_ADVICE_COUNT));
+const adviceItemsSchema = v.pipe(v.array(textSchema), v.maxLength(MAX_ADVICE_COUNT));
 
-const reading = v.object({
-  date,
-  chartVersion: positiveInteger,
-  zoneName: text,
+const readingSchema = v.object({
+  date: dateSchema,
+  chartVersion: positiveIntegerSchema,
+  zoneName: textSchema,
   vibeScore: v.picklist(SCORES),
   vibeSum: v.pipe(v.number(), v.finite()),
-  vibeText: text,
-  toneWord: text,
-  doItems: adviceItems,
-  doHitRanks: v.array(positiveInteger),
-  avoidItems: adviceItems,
-  avoidHitRanks: v.array(positiveInteger),
+  vibeText: textSchema,
+  toneWord: textSchema,
+  doItems: adviceItemsSchema,
+  doHitRanks: v.array(positiveIntegerSchema),
+  avoidItems: adviceItemsSchema,
+  avoidHitRanks: v.array(positiveIntegerSchema),
   focusArea: v.picklist(FOCUS_AREAS),
-  focusHouse: v.nullable(house),
-  focusText: text,
+  focusHouse: v.nullable(houseSchema),
+  focusText: textSchema,
   moonPhase: v.picklist(MOON_PHASE_NAMES),
   moonSign: v.picklist(SIGNS),
-  createdAt: epochMs,
-  hits: v.array(transitHit),
+  createdAt: epochMsSchema,
+  hits: v.array(transitHitSchema),
 });
 
-const journalEntry = v.object({
-  date,
+const journalEntrySchema = v.object({
+  date: dateSchema,
   mood: v.nullable(v.picklist(SCORES)),
   note: defineText(MAX_NOTE_LENGTH),
-  updatedAt: epochMs,
+  updatedAt: epochMsSchema,
 });
 
 /** The content of a backup file, apart from its `format` and `formatVersion` fields. */
 export const BACKUP_SCHEMA = v.object({
-  createdUtc: v.pipe(instant, ...dateRange),
-  profile,
-  charts: v.array(chart),
-  readings: v.array(reading),
-  journal: v.array(journalEntry),
+  createdUtc: v.pipe(instantSchema, ...dateRange),
+  profile: profileSchema,
+  charts: v.array(chartSchema),
+  readings: v.array(readingSchema),
+  journal: v.array(journalEntrySchema),
   preferences: v.object({
     dailyEnabled: v.boolean(),
-    dailyTime: time,
+    dailyTime: timeSchema,
     skyAlerts: v.boolean(),
     offerAnswered: v.boolean(),
     lockEnabled: v.boolean(),
   }),
 });
+
+/** Returns whether `text` is a date that a backup file can hold. */
+export function isStorableDate(text) {
+  return v.is(dateSchema, text);
+}

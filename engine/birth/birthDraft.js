@@ -63,5 +63,5 @@ export function changeCoordinates(draft, changes) {
   if (draft.placeName === null) {
     return { ...draft, ...changes };
   }
-  return { ...draft, ...changes, ...AUTOMATIC_OFFSET, placeName: null, zoneName: null };
+  return { ...draft, ...changes, chosenOffsetMinutes: null, placeName: null, zoneName: null };
 }

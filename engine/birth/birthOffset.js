@@ -1,12 +1,9 @@
 import { resolveUtcOffsets } from '../time/utcOffsets';
-import { MAX_UTC_OFFSET_MINUTES, MIN_UTC_OFFSET_MINUTES } from './limits';
+import { isSupportedOffset } from './limits';
 import { getChartTime } from './profile';
 import { parseUtcOffset } from './typedNumbers';
 
 const STATUS_BY_OFFSET_COUNT = ['skipped', 'unique', 'repeated'];
-
-const isSupportedOffset = (minutes) =>
-  minutes >= MIN_UTC_OFFSET_MINUTES && minutes <= MAX_UTC_OFFSET_MINUTES;
 
 function lookUpZoneOffsets(draft) {
   const localTime = getChartTime(draft);

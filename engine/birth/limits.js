@@ -8,3 +8,7 @@ export const MAX_LONGITUDE = 180;
 
 export const MIN_UTC_OFFSET_MINUTES = -720;
 export const MAX_UTC_OFFSET_MINUTES = 840;
+
+export function isSupportedOffset(minutes) {
+  return minutes >= MIN_UTC_OFFSET_MINUTES && minutes <= MAX_UTC_OFFSET_MINUTES;
+}

@@ -1,4 +1,3 @@
-import { MAX_PLACIDUS_LATITUDE } from '../chart/houses';
 import { subtractUtcOffset } from '../time/zonedTime';
 
 /** An install has one profile. */
@@ -19,8 +18,4 @@ export function getBirthUtc(birthData) {
     time: getChartTime(birthData),
     utcOffsetMinutes: birthData.utcOffsetMinutes,
   });
-}
-
-export function supportsPlacidus(latitude) {
-  return Math.abs(latitude) <= MAX_PLACIDUS_LATITUDE;
 }

@@ -1,11 +1,6 @@
 // Each parser returns `{ value }` or `{ errorCode }` for any text.
 import { parseCoordinateNotation } from './coordinateNotation';
-import {
-  MAX_LATITUDE,
-  MAX_LONGITUDE,
-  MAX_UTC_OFFSET_MINUTES,
-  MIN_UTC_OFFSET_MINUTES,
-} from './limits';
+import { isSupportedOffset, MAX_LATITUDE, MAX_LONGITUDE } from './limits';
 import { normalizeNumberText } from './numberText';
 import { parseOffsetNotation } from './offsetNotation';
 
@@ -48,6 +43,6 @@ export function parseLongitude(text) {
 export function parseUtcOffset(text) {
   return parseTypedNumber(text, {
     parseNotation: parseOffsetNotation,
-    isInRange: (minutes) => minutes >= MIN_UTC_OFFSET_MINUTES && minutes <= MAX_UTC_OFFSET_MINUTES,
+    isInRange: isSupportedOffset,
   });
 }

@@ -1,6 +1,7 @@
+import { supportsPlacidus } from '../chart/houses';
 import { resolveBirthOffset } from './birthOffset';
 import { MIN_BIRTH_DATE } from './limits';
-import { getChartTime, MAX_LABEL_LENGTH, supportsPlacidus } from './profile';
+import { getChartTime, MAX_LABEL_LENGTH } from './profile';
 import { parseLatitude, parseLongitude } from './typedNumbers';
 
 /**

@@ -7,6 +7,10 @@ import { computeChartAngles, convertRightAscensionToLongitude } from './chartAng
 /** Nearer the poles some ecliptic degrees never rise or set, so Placidus is undefined. */
 export const MAX_PLACIDUS_LATITUDE = 66.5;
 
+export function supportsPlacidus(latitude) {
+  return Math.abs(latitude) <= MAX_PLACIDUS_LATITUDE;
+}
+
 const CUSP_TOLERANCE_DEGREES = 1e-8;
 
 /**
@@ -24,7 +28,7 @@ function solvePlacidusCusp({ localSiderealTime, obliquity, latitude }, getMeridi
 }
 
 function computePlacidusLongitudes({ ascendant, midheaven }, observer) {
-  if (Math.abs(observer.latitude) > MAX_PLACIDUS_LATITUDE) {
+  if (!supportsPlacidus(observer.latitude)) {
     throw new RangeError(
       `Placidus requires latitude within ±${MAX_PLACIDUS_LATITUDE}, received ${observer.latitude}`,
     );

@@ -1,7 +1,7 @@
+import { RADIANS_PER_DEGREE } from '../angles';
 import { listCityPositions, readCity } from './indexDecoder';
 import { CELL_SIZE_DEGREES } from './indexFormat';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 /** No point of a grid cell is farther from its center. */
 const CELL_RADIUS_DEGREES = CELL_SIZE_DEGREES * Math.SQRT1_2;
 

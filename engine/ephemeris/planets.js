@@ -1,7 +1,7 @@
 import { HelioState, RotateState } from 'astronomy-engine';
+import { memoize } from '../memoize';
 import { createAstroTime } from './astroTime';
 import { computeEclipticFrame } from './earthOrientation';
-import { memoize } from './memoize';
 import { computePlutoState } from './pluto';
 import { computeApparentState, convertStateToMotion } from './stateVectors';
 

@@ -1,6 +1,6 @@
 import { cosDegrees, sinDegrees } from '../angles';
+import { memoizeByGroup } from '../memoize';
 import { PLANETS } from '../zodiac';
-import { memoizeByBody } from './memoize';
 import { computeMoonCoordinates, computeMoonMotion } from './moon';
 import { computePlanetMotion } from './planets';
 
@@ -11,7 +11,7 @@ const MAX_CACHED_POSITIONS = 512;
  * Returns `{ body, longitude, retrograde }` for a planet at the Unix time `timeMs`. The longitude
  * is apparent and geocentric, in [0, 360) degrees on the true ecliptic of date.
  */
-export const getPosition = memoizeByBody((body, timeMs) => {
+export const getPosition = memoizeByGroup((body, timeMs) => {
   if (body === 'Moon') {
     return { body, longitude: computeMoonCoordinates(timeMs).longitude, retrograde: false };
   }

@@ -1,4 +1,4 @@
-import { memoizeByBody } from './memoize';
+import { memoizeByGroup } from '../memoize';
 import { computeMoonMotion } from './moon';
 import { computePlanetMotion } from './planets';
 
@@ -25,7 +25,7 @@ export const SAMPLING = {
 export const MAX_CACHED_SAMPLES = 512;
 
 /** Returns `{ longitude, speed }` of `body` at `timeMs`, in degrees and degrees per day. */
-export const getSample = memoizeByBody(
+export const getSample = memoizeByGroup(
   (body, timeMs) =>
     body === 'Moon' ? computeMoonMotion(timeMs) : computePlanetMotion(body, timeMs),
   MAX_CACHED_SAMPLES,

@@ -1,8 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { getSignedDifference, normalizeDegrees } from '../angles';
+import { memoizeByGroup } from '../memoize';
 import { evaluateCubic, evaluateCubicSlope, fitCubic } from './cubic';
 import { findTime } from './findTime';
-import { memoizeByBody } from './memoize';
 import { getSample, MAX_CACHED_SAMPLES, SAMPLING } from './samples';
 
 export function getSegmentLengthMs(body) {
@@ -24,7 +24,7 @@ function splitAtStation(cubic, startMs, endMs) {
  * Returns the motion of `body` between the grid times `index` and `index + 1`:
  * `getLongitude(timeMs)` in [0, 360) degrees, and the one or two `arcs` on which it is monotonic.
  */
-export const getSegment = memoizeByBody((body, index) => {
+export const getSegment = memoizeByGroup((body, index) => {
   const length = getSegmentLengthMs(body);
   const startMs = index * length;
   const endMs = startMs + length;

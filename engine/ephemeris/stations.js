@@ -1,7 +1,7 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { memoizeByGroup } from '../memoize';
 import { isLuminary, PLANETS } from '../zodiac';
 import { findTime } from './findTime';
-import { memoizeByBody } from './memoize';
 import { getSample, SAMPLING } from './samples';
 
 export const STATIONING_PLANETS = PLANETS.filter((body) => !isLuminary(body));
@@ -19,7 +19,7 @@ function getStepMs(body) {
  * Returns the station between the grid times `index` and `index + 1`, or null.
  * It is solved on direct speeds, because interpolated ones can put it hours off.
  */
-const getStationInStep = memoizeByBody((body, index) => {
+const getStationInStep = memoizeByGroup((body, index) => {
   const startMs = index * getStepMs(body);
   const endMs = startMs + getStepMs(body);
   const getSpeed = (timeMs) => getSample(body, timeMs).speed;

@@ -5,6 +5,7 @@ export const DRIVER_COUNT = 3;
 
 /** The values of a Vibe score, and of a journal entry's mood. */
 export const SCORES = [1, 2, 3, 4, 5];
+export const MIN_SCORE = 1;
 export const MAX_SCORE = 5;
 
 export const WEEK_DAY_COUNT = 7;

@@ -1,5 +1,6 @@
 // UTC offsets from the device's Intl data. Each Intl call is slow on Hermes, so results are cached.
 import { millisecondsInDay, millisecondsInSecond } from 'date-fns/constants';
+import { memoize, memoizeByGroup } from '../memoize';
 import { listZoneAliases } from './renamedZones';
 
 /** Prints month, day, year, hour, minute, second. iOS misreports `timeZoneName`, so it is unused. */
@@ -16,21 +17,12 @@ const HOURS_PER_DAY = 24;
 
 /** Since 1970, no zone has left an offset and returned to it within this interval. */
 const SAMPLE_INTERVAL_MS = 6 * millisecondsInDay;
-const MAX_CACHED_SAMPLES = 2000;
+const MAX_CACHED_SAMPLES = 512;
 const MAX_CACHED_FORMATTERS = 32;
 
-const formatterCache = new Map();
-const sampleCache = new Map();
-
-function getOrCompute({ cache, maxSize, key }, computeValue) {
-  if (!cache.has(key)) {
-    if (cache.size >= maxSize) cache.clear();
-    cache.set(key, computeValue());
-  }
-  return cache.get(key);
-}
-
 function createFormatter(zoneName) {
+  // Intl would substitute the device's zone for an undefined name.
+  if (!zoneName) return null;
   for (const timeZone of listZoneAliases(zoneName)) {
     try {
       return new Intl.DateTimeFormat('en-US', { ...NUMERIC_FIELDS, timeZone });
@@ -42,12 +34,7 @@ function createFormatter(zoneName) {
 }
 
 /** Returns the cached formatter for `zoneName`, or null if Intl does not know the zone. */
-export function findZoneFormatter(zoneName) {
-  // Intl would substitute the device's zone for an undefined name.
-  if (!zoneName) return null;
-  const cacheEntry = { cache: formatterCache, maxSize: MAX_CACHED_FORMATTERS, key: zoneName };
-  return getOrCompute(cacheEntry, () => createFormatter(zoneName));
-}
+export const findZoneFormatter = memoize(createFormatter, MAX_CACHED_FORMATTERS);
 
 function computeOffsetMs(zoneName, instantMs) {
   const formatter = findZoneFormatter(zoneName);
@@ -65,12 +52,10 @@ function computeOffsetMs(zoneName, instantMs) {
   return offsetMs;
 }
 
-function getSampleOffsetMs(zoneName, sampleIndex) {
-  const key = `${zoneName} ${sampleIndex}`;
-  return getOrCompute({ cache: sampleCache, maxSize: MAX_CACHED_SAMPLES, key }, () =>
-    computeOffsetMs(zoneName, sampleIndex * SAMPLE_INTERVAL_MS),
-  );
-}
+const getSampleOffsetMs = memoizeByGroup(
+  (zoneName, sampleIndex) => computeOffsetMs(zoneName, sampleIndex * SAMPLE_INTERVAL_MS),
+  MAX_CACHED_SAMPLES,
+);
 
 /** Returns local time minus UTC at `instantMs` (1970 or later). Throws for an unknown zone. */
 export function getIntlOffsetMs(zoneName, instantMs) {

@@ -1,5 +1,6 @@
 // Conversions between ISO UTC instants and the date and clock time of a named zone.
 import { millisecondsInSecond, secondsInMinute } from 'date-fns/constants';
+import { parseInstant } from '../instants';
 import { addDaysToDate } from './calendar';
 import {
   getUtcOffsetMs,
@@ -12,8 +13,7 @@ const MIDNIGHT = '00:00';
 const NOON = '12:00';
 
 function convertUtcToLocal({ instantUtc, zoneName }) {
-  const instantMs = Date.parse(instantUtc);
-  if (Number.isNaN(instantMs)) throw new RangeError(`Invalid instantUtc "${instantUtc}"`);
+  const instantMs = parseInstant(instantUtc);
   const localMs = instantMs + getUtcOffsetMs(zoneName, instantMs);
   const [date, isoTime] = new Date(localMs).toISOString().split('T');
   return { date, time: isoTime.slice(0, 'HH:mm'.length) };
@@ -58,4 +58,12 @@ export function subtractUtcOffset({ date, time, utcOffsetMinutes }) {
   }
   const offsetMs = Math.round(utcOffsetMinutes * secondsInMinute) * millisecondsInSecond;
   return new Date(parseLocalMs(date, time) - offsetMs).toISOString();
+}
+
+/** Returns `{ startUtc, endUtc }` for the local days from `firstDate` to `lastDate`, inclusive. */
+export function getDateRangeBounds({ firstDate, lastDate, zoneName }) {
+  return {
+    startUtc: getLocalDayBounds({ date: firstDate, zoneName }).startUtc,
+    endUtc: getLocalDayBounds({ date: lastDate, zoneName }).endUtc,
+  };
 }

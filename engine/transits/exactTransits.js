@@ -1,4 +1,4 @@
-import { hasBirthTime } from '../chart/natalChart';
+import { isApproximateBody } from '../chart/keyPlacements';
 import { findCrossings } from '../ephemeris/crossings';
 import { formatInstant, parseInstant } from '../instants';
 import { getLocalDayBounds } from '../time/zonedTime';
@@ -18,7 +18,7 @@ function listPointTargets(natalPoint) {
 /** Without a birth time the natal Moon is uncertain by ±7°, too much to time a transit to it. */
 function listChartTargets(natalChart) {
   return natalChart.points
-    .filter(({ body }) => body !== 'Moon' || hasBirthTime(natalChart))
+    .filter(({ body }) => !isApproximateBody(natalChart, body))
     .flatMap(listPointTargets);
 }
 

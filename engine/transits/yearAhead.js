@@ -8,7 +8,7 @@ import { findPeriodsInWindow } from './transitPeriod';
 const SLOW_PLANETS = PLANETS.filter((body) => getSpeedClass(body) === 'slow');
 const MAX_TRANSIT_COUNT = 12;
 
-/** A planet's further transits are listed only if the other planets leave room. */
+/** A planet's further transits are listed only if the others do not reach `MAX_TRANSIT_COUNT`. */
 const QUOTA_PER_PLANET = 4;
 
 /** Breaks ties in weight: from the most personal point to those that a generation shares. */

@@ -6,7 +6,7 @@ import {
   launchSampleApp,
   listReadingDates,
   readStoredData,
-  relaunchApp,
+  relaunchStores,
   resumeApp,
   TODAY,
   waitForTasks,
@@ -20,7 +20,7 @@ test('removes the temporary files on launch', async () => {
   const app = await launchSampleApp();
   await exportBackup(app);
 
-  await relaunchApp(app);
+  await relaunchStores(app);
 
   expect(app.services.files.temporaryFileNames).toEqual([]);
 });
@@ -35,7 +35,7 @@ test('keeps a shared file on return to the foreground', async () => {
 });
 
 describe.each([
-  ['launch', relaunchApp],
+  ['launch', relaunchStores],
   ['return to the foreground', resumeApp],
 ])('on %s', (_, reopenApp) => {
   test.each([
@@ -108,7 +108,7 @@ describe('the purge on launch', () => {
   test('removes a reading of 366 days ago and keeps one of 365', async () => {
     const app = await launchSampleApp({ pastReadingCount: 1 });
 
-    await relaunchApp(app, { nowUtc: DAY_365_UTC });
+    await relaunchStores(app, { nowUtc: DAY_365_UTC });
 
     expect(listReadingDates(app)).toEqual([TODAY, '2028-01-09']);
   });
@@ -116,7 +116,7 @@ describe('the purge on launch', () => {
   test('keeps the journal entries of purged readings', async () => {
     const app = await launchSampleApp({ pastReadingCount: 2, entryCount: 2 });
 
-    await relaunchApp(app, { nowUtc: DAY_366_UTC });
+    await relaunchStores(app, { nowUtc: DAY_366_UTC });
 
     expect(readStoredData(app).journal).toHaveLength(2);
   });
@@ -125,7 +125,7 @@ describe('the purge on launch', () => {
     const app = await launchSampleApp();
     app.profileStore.getState().saveBirthData(SAMPLE_BIRTHS.cluster);
 
-    await relaunchApp(app, { nowUtc: DAY_366_UTC });
+    await relaunchStores(app, { nowUtc: DAY_366_UTC });
 
     expect(readStoredData(app).charts).toMatchObject([{ chartVersion: 2 }]);
   });

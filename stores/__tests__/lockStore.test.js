@@ -1,4 +1,9 @@
-import { launchSampleApp, readStoredData, relaunchApp, resumeApp } from '../../test/support/stores';
+import {
+  launchSampleApp,
+  readStoredData,
+  relaunchStores,
+  resumeApp,
+} from '../../test/support/stores';
 
 describe('with the default preference', () => {
   test('never locks or prompts', async () => {
@@ -51,7 +56,7 @@ describe('with the lock enabled', () => {
   ])('a launch with the result %s leaves isLocked %s', async (result, expectedIsLocked) => {
     authenticator.authenticate.mockResolvedValue(result);
 
-    const { lockStore } = await relaunchApp(app);
+    const { lockStore } = await relaunchStores(app);
 
     expect(lockStore.getState().isLocked).toBe(expectedIsLocked);
   });

@@ -1,6 +1,6 @@
 import { SAMPLE_BIRTHS } from '../../dev/sampleBirths';
 import skyEvents from '../../test/fixtures/sky-events.json';
-import { launchPopulatedApp, launchSampleApp, relaunchApp } from '../../test/support/stores';
+import { launchPopulatedApp, launchSampleApp, relaunchStores } from '../../test/support/stores';
 
 const ALERT_TYPES = ['newMoon', 'fullMoon', 'stationRetrograde', 'stationDirect'];
 const NEW_YORK = 'America/New_York';
@@ -48,7 +48,7 @@ describe.each([
   test('renews an earlier schedule without a duplicate or stale alert', async () => {
     const app = await launchWithSkyAlerts();
 
-    await relaunchApp(app, { nowUtc, zoneName });
+    await relaunchStores(app, { nowUtc, zoneName });
 
     expect(listAlertTimes(app)).toEqual(expectedTimes);
   });

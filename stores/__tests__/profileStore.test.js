@@ -3,7 +3,7 @@ import {
   launchEmptyApp,
   launchSampleApp,
   readStoredData,
-  relaunchApp,
+  relaunchStores,
 } from '../../test/support/stores';
 
 test('has no profile or chart on a fresh install', async () => {
@@ -29,7 +29,7 @@ test.each(Object.entries(SAMPLE_BIRTHS))('reloads the %s birth unchanged', async
   app.profileStore.getState().saveBirthData(birthData);
   const { profile, natalChart } = app.profileStore.getState();
 
-  const { profileStore } = await relaunchApp(app);
+  const { profileStore } = await relaunchStores(app);
 
   expect(profileStore.getState()).toMatchObject({ profile, natalChart });
 });

@@ -1,7 +1,7 @@
 import {
   launchPopulatedApp,
   launchSampleApp,
-  relaunchApp,
+  relaunchStores,
   resumeApp,
 } from '../../test/support/stores';
 
@@ -74,7 +74,7 @@ describe('after permission is revoked', () => {
   });
 
   test('still reports the denial after a relaunch', async () => {
-    const { reminderStore } = await relaunchApp(app);
+    const { reminderStore } = await relaunchStores(app);
 
     expect(reminderStore.getState().preferences.permissionDenied).toBe(true);
   });
@@ -89,7 +89,7 @@ describe('after permission is revoked', () => {
 });
 
 describe.each([
-  ['launch', relaunchApp],
+  ['launch', relaunchStores],
   ['return to the foreground', resumeApp],
 ])('on %s', (_, reopenApp) => {
   let app;
@@ -132,6 +132,17 @@ describe.each([
     expect(app.services.systemSettings.openExactAlarmSettings).toHaveBeenCalledTimes(1);
     expect(scheduleDaily).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a launch restores the notifications that the system canceled', async () => {
+  const app = await launchPopulatedApp();
+  const { notifier } = app.services;
+  const expectedNotifications = notifier.listPending();
+  await notifier.cancelAll();
+
+  await relaunchStores(app);
+
+  expect(notifier.listPending()).toEqual(expectedNotifications);
 });
 
 test('reports an exact alarm screen that fails to open', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { loadCityIndex } from '../../engine/cities/cityIndex';
 import {
   enterCoordinates,
   fillExampleBirth,
@@ -11,6 +12,11 @@ import {
 import { launchApp, readStoredData, throwInjectedError } from '../support/renderApp';
 import { queryTab } from '../support/screenQueries';
 import { fillField, pressButton, selectTab, toggleSwitch } from '../support/userActions';
+
+// The device is offline in every test.
+beforeAll(() => {
+  jest.spyOn(global, 'fetch').mockImplementation(throwInjectedError);
+});
 
 test('check 1: a fresh install opens on Welcome with no data', async () => {
   const services = await launchApp({ birthData: null });
@@ -72,10 +78,10 @@ test('check 5: when the place data fails to load, the message appears and coordi
 });
 
 test('check 5: place search works offline', async () => {
-  jest.spyOn(global, 'fetch').mockImplementation(throwInjectedError);
   const services = await openBirthForm();
+  services.loadCityIndex.mockImplementation(loadCityIndex);
   await pickBirthMoment(services);
-  await selectCity('New York');
+  await selectCity('New York City');
   await pressButton('Save');
 
   expect(readStoredData(services).profile).toMatchObject({

@@ -25,7 +25,7 @@ export function createFakeFiles() {
 
     offerFile(text, overrides) {
       const sizeBytes = Buffer.byteLength(text);
-      offeredFile = { name: 'backup.json', sizeBytes, readText: async () => text, ...overrides };
+      offeredFile = { sizeBytes, readText: async () => text, ...overrides };
     },
   };
   return files;

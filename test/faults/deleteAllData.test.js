@@ -1,5 +1,11 @@
 import { SAMPLE_BIRTHS } from '../../dev/sampleBirths';
-import { countRows, exportBackup, launchPopulatedApp, relaunchApp, TODAY } from '../support/stores';
+import {
+  countRows,
+  exportBackup,
+  launchPopulatedApp,
+  relaunchStores,
+  TODAY,
+} from '../support/stores';
 
 /** The note is also stored in upper case, for search. */
 const NOTE_TEXTS = ['confidential', 'CONFIDENTIAL'];
@@ -30,7 +36,7 @@ test('leaves no name, birthplace or note in the database bytes', async () => {
 test('leaves none of them when VACUUM fails', async () => {
   const connection = app.services.openDatabase();
   app.services.openDatabase.mockReturnValue(connection);
-  const { userDataStore } = await relaunchApp(app);
+  const { userDataStore } = await relaunchStores(app);
   connection.execSync = jest.fn(() => {
     throw new Error('database or disk is full');
   });
@@ -54,7 +60,7 @@ test('does not write a journal draft afterwards', async () => {
   app.journalStore.getState().editEntry({ date: TODAY, mood: 1, note: 'Unsaved' });
 
   await app.userDataStore.getState().deleteAllData();
-  await relaunchApp(app);
+  await relaunchStores(app);
 
   expect(countRows(app)).toBe(0);
 });

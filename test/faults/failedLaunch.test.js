@@ -3,7 +3,7 @@ import {
   dumpTables,
   failWrites,
   launchPopulatedApp,
-  relaunchApp,
+  relaunchStores,
   TODAY,
   waitForTasks,
 } from '../support/stores';
@@ -23,7 +23,7 @@ beforeEach(async () => {
 test('a full disk still opens the saved data', async () => {
   failWrites(app);
 
-  const { readingStore } = await relaunchApp(app);
+  const { readingStore } = await relaunchStores(app);
 
   expect(readingStore.getState().queries.findReading(TODAY)).not.toBeNull();
 });
@@ -31,7 +31,7 @@ test('a full disk still opens the saved data', async () => {
 test('a newer schema is reported and left intact', async () => {
   app.services.openDatabase().execSync('PRAGMA user_version = 999');
 
-  const { launchStore } = await relaunchApp(app);
+  const { launchStore } = await relaunchStores(app);
 
   expect(launchStore.getState()).toMatchObject({ stores: null, failure: 'newerSchema' });
   expect(dumpTables(app)).toEqual(initialTables);
@@ -42,7 +42,7 @@ describe('a database that fails to open', () => {
 
   beforeEach(async () => {
     app.services.openDatabase.mockImplementationOnce(throwIoError);
-    ({ launchStore } = await relaunchApp(app));
+    ({ launchStore } = await relaunchStores(app));
     app.services.openDatabase.mockClear();
   });
 

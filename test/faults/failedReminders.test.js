@@ -7,7 +7,7 @@ import {
   launchSampleApp,
   listReadingDates,
   readStoredData,
-  relaunchApp,
+  relaunchStores,
   restoreBackup,
   resumeApp,
 } from '../support/stores';
@@ -32,7 +32,7 @@ describe.each(NOTIFIER_METHODS)('while notifier.%s rejects', (methodName) => {
   });
 
   test('a launch saves the day’s reading', async () => {
-    await relaunchApp(app, { nowUtc: '2027-01-25T17:00:00Z' });
+    await relaunchStores(app, { nowUtc: '2027-01-25T17:00:00Z' });
 
     expect(listReadingDates(app)).toContain('2027-01-25');
   });
@@ -61,24 +61,36 @@ test('notifications that Delete all data failed to cancel are canceled on the ne
   expect(app.services.notifier.listPending()).toEqual([]);
 });
 
-test.each([
+describe.each([
   ...UPDATE_METHODS.map((name) => [name, (app) => failNotifierMethod(app, name)]),
   ['the write of the preferences', (app) => failWrites(app, (index) => index === 0)],
   ['the write of the scheduled ids', (app) => failWrites(app, (index) => index === 1)],
-])('a change that fails at %s is reported, and a retry completes it', async (_, injectFailure) => {
-  const referenceApp = await launchSampleApp();
-  await referenceApp.reminderStore.getState().updatePreferences(CHANGES);
-  const app = await launchSampleApp();
-  const endFailure = injectFailure(app);
+])('a change that fails at %s', (_, injectFailure) => {
+  let app;
 
-  await app.reminderStore.getState().updatePreferences(CHANGES);
-  expect(app.reminderStore.getState().hasUpdateFailed).toBe(true);
+  beforeEach(async () => {
+    app = await launchSampleApp();
+    const endFailure = injectFailure(app);
+    await app.reminderStore.getState().updatePreferences(CHANGES);
+    endFailure();
+  });
 
-  endFailure();
-  await app.reminderStore.getState().renewNotifications();
-  expect(app.reminderStore.getState().hasUpdateFailed).toBe(false);
-  expect(dumpTables(app)).toEqual(dumpTables(referenceApp));
-  expect(app.services.notifier.listPending()).toEqual(referenceApp.services.notifier.listPending());
+  test('is reported', () => {
+    expect(app.reminderStore.getState().hasUpdateFailed).toBe(true);
+  });
+
+  test('is completed by a retry', async () => {
+    const referenceApp = await launchSampleApp();
+    await referenceApp.reminderStore.getState().updatePreferences(CHANGES);
+
+    await app.reminderStore.getState().renewNotifications();
+
+    expect(app.reminderStore.getState().hasUpdateFailed).toBe(false);
+    expect(dumpTables(app)).toEqual(dumpTables(referenceApp));
+    expect(app.services.notifier.listPending()).toEqual(
+      referenceApp.services.notifier.listPending(),
+    );
+  });
 });
 
 describe('a change that failed to save', () => {

@@ -4,7 +4,7 @@ import backup from '../fixtures/backup-format-1.json';
 import {
   dumpTables,
   failWrites,
-  launchApp,
+  launchStores,
   launchEmptyApp,
   launchPopulatedApp,
   restoreBackup,
@@ -129,7 +129,7 @@ test.each([/^BEGIN/, /CREATE TABLE/, /^PRAGMA user_version/, /^COMMIT/])(
       if (statementPattern.test(sql)) throw new Error('disk I/O error');
     };
 
-    const app = await launchApp(services);
+    const app = await launchStores(services);
 
     expect(app.launchStore.getState().failure).toBe('openFailed');
     expect(dumpTables(app)).toEqual({});

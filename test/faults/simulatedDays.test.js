@@ -5,7 +5,7 @@ import {
   launchEmptyApp,
   launchSampleApp,
   readStoredData,
-  relaunchApp,
+  relaunchStores,
   restoreBackup,
   resumeApp,
 } from '../support/stores';
@@ -22,7 +22,7 @@ const VISIT_OFFSET_HOURS = [0, 14];
 const CLOCK_ERROR = { firstDayIndex: 200, lastDayIndex: 204, dayCount: -10 };
 
 /** Includes both DST changes in New York, one in Auckland, and the date line in both directions. */
-const STAYS = [
+const ZONE_INTERVALS = [
   { firstDayIndex: 0, zoneName: 'America/New_York' },
   { firstDayIndex: 85, zoneName: 'Pacific/Auckland' },
   { firstDayIndex: 100, zoneName: 'Pacific/Pago_Pago' },
@@ -32,7 +32,7 @@ const STAYS = [
 ];
 
 function listVisits(dayIndex) {
-  const { zoneName } = STAYS.findLast(({ firstDayIndex }) => firstDayIndex <= dayIndex);
+  const { zoneName } = ZONE_INTERVALS.findLast(({ firstDayIndex }) => firstDayIndex <= dayIndex);
   const isClockWrong =
     dayIndex >= CLOCK_ERROR.firstDayIndex && dayIndex <= CLOCK_ERROR.lastDayIndex;
   const clockDayIndex = dayIndex + (isClockWrong ? CLOCK_ERROR.dayCount : 0);
@@ -58,7 +58,7 @@ beforeAll(async () => {
   for (let dayIndex = 0; dayIndex < DAY_COUNT; dayIndex += 1) {
     for (const { date, clockChanges } of listVisits(dayIndex)) {
       if (dayIndex % RELAUNCH_INTERVAL_DAYS === 0) {
-        app = await relaunchApp(app, clockChanges);
+        app = await relaunchStores(app, clockChanges);
       } else {
         await resumeApp(app, clockChanges);
       }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
 import { createDevice, launchApp, renderApp } from '../support/renderApp';
 import { listButtonLabels, queryTab } from '../support/screenQueries';
 import {
@@ -63,6 +64,15 @@ test('is not bypassed by a notification tap', async () => {
   await performAction(notifier.tapNotification);
 
   expect(listButtonLabels(/./)).toEqual(['Unlock']);
+});
+
+test('does not let a link open the share sheet', async () => {
+  const { files } = await launchLocked('/share/2027-01-09');
+  const images = screen.UNSAFE_getAllByType(Image);
+
+  await performAction(() => images.forEach((image) => image.props.onLoadEnd?.()));
+
+  expect(files.sharedFiles).toEqual([]);
 });
 
 test('makes Android Back leave the app', async () => {

@@ -89,6 +89,12 @@ describe('Month', () => {
     expect(labels).toHaveLength(23);
   });
 
+  test('names the easiest of the remaining days', async () => {
+    await openForecast('Month');
+
+    expect(screen.getByRole('button', { name: 'Easiest day, Saturday, January 9' })).toBeVisible();
+  });
+
   test('ends 12 months from today', async () => {
     await openForecast('Month');
     for (let pressCount = 0; pressCount < 13; pressCount += 1) {

@@ -1,5 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { createDevice, launchApp, renderApp, throwInjectedError } from '../support/renderApp';
+import {
+  createDevice,
+  failAllWrites,
+  launchApp,
+  renderApp,
+  throwInjectedError,
+} from '../support/renderApp';
 import { listButtonLabels } from '../support/screenQueries';
 import { pressButton, selectTab, toggleSwitch } from '../support/userActions';
 
@@ -19,9 +25,26 @@ test('lists the last 90 days and no earlier one', async () => {
   expect(listRowDates()).toEqual(['April 7', 'January 8']);
 });
 
+test('omits a reading whose date is in the future after the clock is set back', async () => {
+  const services = await createDevice({ pastReadingCount: 2 });
+  services.clock.nowUtc = '2027-01-07T17:00:00Z';
+  await renderApp(services, '/history');
+
+  expect(listRowDates()).toEqual(['January 7']);
+});
+
+test('shows an error when old readings cannot be removed', async () => {
+  const services = await createDevice({ pastReadingCount: 1 });
+  failAllWrites(services);
+  await renderApp(services, '/history');
+
+  expect(screen.getByText('Could not remove readings older than a year.')).toBeVisible();
+});
+
 test('renders only the first rows of a long history', async () => {
   await launchApp({ url: '/history', pastReadingCount: 60 });
 
+  expect(listRowDates().length).toBeGreaterThan(0);
   expect(listRowDates().length).toBeLessThan(20);
 });
 

@@ -49,6 +49,10 @@ export function readStoredData(services) {
   return readUserData(services.databaseFile.openDatabase());
 }
 
+export function listSavedDates(services) {
+  return readStoredData(services).readings.map(({ date }) => date);
+}
+
 /** Makes every database write throw, and returns a function that ends the failure. */
 export function failAllWrites({ databaseFile }) {
   const spy = jest.spyOn(databaseFile, 'interceptWrite').mockImplementation(throwInjectedError);

@@ -9,33 +9,33 @@ import { createFakeServices } from '../fakes/services';
 /** The local date on the fake clock, unless a test sets another. */
 export const TODAY = '2027-01-09';
 
-const launchStores = [];
+const openLaunchStores = [];
 
 afterEach(() => {
-  launchStores.splice(0).forEach((launchStore) => launchStore.getState().closeApp());
+  openLaunchStores.splice(0).forEach((launchStore) => launchStore.getState().closeApp());
 });
 
 /** Resolves when every task that waits only on the fake services has finished. */
 export const waitForTasks = () => setImmediate();
 
 /** Launches on `services` and returns the app: `services`, `launchStore` and every other store. */
-export async function launchApp(services) {
+export async function launchStores(services) {
   const launchStore = createLaunchStore(services);
-  launchStores.push(launchStore);
+  openLaunchStores.push(launchStore);
   launchStore.getState().launchApp();
   await waitForTasks();
   return { services, launchStore, ...launchStore.getState().stores };
 }
 
 export async function launchEmptyApp(clockOptions) {
-  return launchApp(await createFakeServices(clockOptions));
+  return launchStores(await createFakeServices(clockOptions));
 }
 
 /** Launches with the New York sample birth. `sample` holds options for `saveSampleData`. */
 export async function launchSampleApp({ nowUtc, zoneName, ...sample } = {}) {
   const services = await createFakeServices({ nowUtc, zoneName });
   saveSampleData(services, { birthData: SAMPLE_BIRTHS.newYork, ...sample });
-  return launchApp(services);
+  return launchStores(services);
 }
 
 /** Launches an app with rows in every table, and both kinds of notification pending. */
@@ -46,10 +46,10 @@ export async function launchPopulatedApp(sample) {
 }
 
 /** Closes `app`, applies `clockChanges` (`nowUtc`, `zoneName`) and returns the relaunched app. */
-export function relaunchApp(app, clockChanges) {
+export function relaunchStores(app, clockChanges) {
   app.launchStore.getState().closeApp();
   Object.assign(app.services.clock, clockChanges);
-  return launchApp(app.services);
+  return launchStores(app.services);
 }
 
 /** Sends the app to the background, applies `clockChanges` and returns it to the foreground. */

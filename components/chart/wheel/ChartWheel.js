@@ -19,10 +19,12 @@ const MAX_TAP_TRAVEL = 10;
 function describeWheel({ natalChart, transitPoints }) {
   const listPlacements = (points) =>
     points.map(({ body, sign }) => `${formatBody(body)} in ${sign}`).join(', ');
-  const houses = hasBirthTime(natalChart) ? ` with ${natalChart.cusps.length} houses` : '';
+  const scope = hasBirthTime(natalChart)
+    ? ` with ${natalChart.cusps.length} houses`
+    : ' with an approximate Moon';
   const transits =
     transitPoints.length > 0 ? ` Today’s sky: ${listPlacements(transitPoints)}.` : '';
-  return `Chart wheel${houses}: ${listPlacements(natalChart.points)}.${transits}`;
+  return `Chart wheel${scope}: ${listPlacements(natalChart.points)}.${transits}`;
 }
 
 /** The birth chart, `size` dp wide. A tap selects the nearest glyph, so crowded ones stay usable. */
@@ -64,7 +66,7 @@ export function ChartWheel({ natalChart, transitPoints, size, onSelectBody }) {
           />
           {hasHouses && <HouseLayer cusps={natalChart.cusps} layout={layout} />}
           <ZodiacLayer layout={layout} />
-          <NatalLayer layout={layout} hasDegrees={!hasTransits} />
+          <NatalLayer natalChart={natalChart} layout={layout} hasDegrees={!hasTransits} />
           {hasTransits && <TransitLayer layout={layout} />}
         </CenteredSvg>
       </View>

@@ -1,5 +1,6 @@
 import { Circle, G } from 'react-native-svg';
 import { COLORS } from '../../../constants/theme';
+import { isApproximateBody } from '../../../engine/chart/keyPlacements';
 import { formatWholeDegrees } from '../../../utils/chartFormat';
 import { convertPolarToPoint } from '../../../utils/geometry';
 import { GlyphRing } from './GlyphRing';
@@ -8,11 +9,11 @@ import { WheelLabel } from './WheelLabel';
 const GLYPH_SIZE = 20;
 const DEGREE_BACKING_RADIUS = 8;
 
-export function NatalLayer({ layout: { radii, natalGlyphs }, hasDegrees }) {
+export function NatalLayer({ natalChart, layout: { radii, natalGlyphs }, hasDegrees }) {
   const degreeLabels = natalGlyphs.map(({ body, glyphAngle, degreeInSign }) => ({
     body,
     ...convertPolarToPoint(radii.pointDegree, glyphAngle),
-    text: formatWholeDegrees(degreeInSign),
+    text: (isApproximateBody(natalChart, body) ? '~' : '') + formatWholeDegrees(degreeInSign),
   }));
 
   return (

@@ -43,6 +43,15 @@ test('editing coordinates clears the place name, the zone and its offset', () =>
   expect(resolveBirthOffset(draft)).toMatchObject({ zoneStatus: 'absent', value: undefined });
 });
 
+test('editing the coordinates of a city keeps a typed offset', () => {
+  const draft = changeCoordinates(
+    { ...NEW_YORK_DRAFT, offsetText: '+9:00' },
+    { latitudeText: '35' },
+  );
+
+  expect(resolveBirthOffset(draft).value).toBe(540);
+});
+
 test('without a city, a typed offset survives edits to the coordinates and date', () => {
   const manualDraft = { ...createBirthDraft(null), offsetText: '+05:30' };
 

@@ -10,7 +10,7 @@ const ERROR_CODES = [
   'probablyHours',
 ];
 
-const anyText = fc.oneof(
+const textArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),
   fc.string({ unit: fc.constantFrom(...'0123456789+-−.,:°′″ NSEWh', 'UTC'), maxLength: 7 }),
 );
@@ -22,7 +22,7 @@ describe.each([
 ])('%s', (_, parseText, maxMagnitude) => {
   test('returns a value in range or a named error for any text', () => {
     fc.assert(
-      fc.property(anyText, (text) => {
+      fc.property(textArbitrary, (text) => {
         const { value, errorCode } = parseText(text);
 
         expect(Math.abs(value) <= maxMagnitude).toBe(!ERROR_CODES.includes(errorCode));

@@ -17,7 +17,8 @@ function computeChordLength(first, second) {
   return Math.hypot(...convertToUnitVector(first).map((value, axis) => value - secondVector[axis]));
 }
 
-function createDegreesArbitrary(maxDegrees) {
+/** Generates steps of 0.01°, which the index stores without rounding. */
+function createStorableDegreesArbitrary(maxDegrees) {
   return fc.integer({ min: -maxDegrees * 100, max: maxDegrees * 100 }).map((units) => units / 100);
 }
 
@@ -34,21 +35,25 @@ test.each([
   ['dense', 3, 3],
   ['worldwide', 90, 180],
 ])('agrees with an exhaustive search of a %s index', (_, maxLatitude, maxLongitude) => {
-  const anyPosition = fc.record({
-    latitude: createDegreesArbitrary(maxLatitude),
-    longitude: createDegreesArbitrary(maxLongitude),
+  const positionArbitrary = fc.record({
+    latitude: createStorableDegreesArbitrary(maxLatitude),
+    longitude: createStorableDegreesArbitrary(maxLongitude),
   });
   const city = { name: 'Town', region: '', countryCode: 'US', zoneName: 'UTC', population: 0 };
 
   fc.assert(
-    fc.property(fc.array(anyPosition, { minLength: 40 }), anyPosition, (positions, origin) => {
-      const cityIndex = encodeCityIndex(positions.map((position) => ({ ...city, ...position })));
-      const distances = positions.map((position) => computeChordLength(origin, position));
+    fc.property(
+      fc.array(positionArbitrary, { minLength: 40 }),
+      positionArbitrary,
+      (positions, origin) => {
+        const cityIndex = encodeCityIndex(positions.map((position) => ({ ...city, ...position })));
+        const distances = positions.map((position) => computeChordLength(origin, position));
 
-      const nearestCity = findNearestCity(cityIndex, origin);
+        const nearestCity = findNearestCity(cityIndex, origin);
 
-      expect(computeChordLength(origin, nearestCity)).toBeCloseTo(Math.min(...distances), 9);
-    }),
+        expect(computeChordLength(origin, nearestCity)).toBeCloseTo(Math.min(...distances), 9);
+      },
+    ),
   );
 });
 

@@ -70,10 +70,13 @@ test('finds nothing for very long text', () => {
 });
 
 test('returns results with distinct labels for any text', () => {
-  const anyText = fc.oneof(fc.string({ unit: 'binary' }), fc.stringMatching(/^[a-z ,]{1,6}$/));
+  const textArbitrary = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.stringMatching(/^[a-z ,]{1,6}$/),
+  );
 
   fc.assert(
-    fc.property(anyText, (query) => {
+    fc.property(textArbitrary, (query) => {
       const cities = searchCities(cityIndex, query);
       const labels = cities.map((city) => [city.name, city.region, city.countryName].join());
 

@@ -32,6 +32,7 @@ export const ONBOARDING_STATES = {
     interact: (page) => pressButton(page, 'I was born near here'),
   },
   'birth-complete': { ...FORM, interact: fillExample },
+  'birth-zone-not-found': { ...FORM, scenario: 'unknown-zones', interact: fillExample },
   'birth-time-unknown': {
     ...FORM,
     async interact(page) {

@@ -40,6 +40,7 @@ export const SETTINGS_STATES = {
   about: { path: '/about' },
   locked: { scenario: 'locked' },
   'database-failure': { scenario: 'failing-database' },
+  'database-newer-schema': { scenario: 'newer-schema' },
   'database-erase-dialog': {
     scenario: 'failing-database',
     interact: (page) => pressButton(page, 'Erase and start over'),

@@ -29,6 +29,7 @@ export const TAB_STATES = {
     interact: (page) => pressButton(page, /^Orb/),
   },
   share: { path: `/share/${TODAY}` },
+  'share-failure': { scenario: 'failing-share', path: `/share/${TODAY}` },
   'share-long-text': { scenario: 'long-text', path: `/share/${TODAY}` },
 
   'forecast-week': { path: '/forecast' },
@@ -56,6 +57,7 @@ export const TAB_STATES = {
   'chart-cluster': { scenario: 'cluster', path: '/chart' },
   'chart-long-text': { scenario: 'long-text', path: '/chart' },
   point: { path: '/point/Mars' },
+  'point-calculation-failure': { scenario: 'failing-calculation', path: '/point/Venus' },
   'point-ascendant': { path: '/point/ASC' },
   'point-time-unknown': { scenario: 'time-unknown', path: '/point/Moon' },
 
@@ -69,6 +71,7 @@ export const TAB_STATES = {
 
   history: { scenario: 'history', path: '/history' },
   'history-first-day': { path: '/history' },
+  'history-purge-failure': { scenario: 'history,failing-write', path: '/history' },
   'history-empty': { scenario: 'failing-calculation', path: '/history' },
   journal: { scenario: 'history', path: '/journal' },
   'journal-empty': { path: '/journal' },

@@ -25,6 +25,7 @@ test.each([
   '/transits/2027-13-01',
   '/share/%20',
   '/journal/yesterday',
+  '/journal/2207-01-09',
   '/point/Vulcan',
 ])('the link %s gets a way back to Today', async (url) => {
   await launchApp({ url });

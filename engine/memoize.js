@@ -1,3 +1,5 @@
+const MAX_GROUP_COUNT = 32;
+
 /**
  * Caches the results of the pure function `compute(key)`.
  * At `maxEntryCount` entries, each new one evicts the oldest.
@@ -14,11 +16,11 @@ export function memoize(compute, maxEntryCount) {
   };
 }
 
-/** Caches the pure function `compute(body, key)`, with `maxEntryCount` entries for each body. */
-export function memoizeByBody(compute, maxEntryCount) {
-  const functionsByBody = {};
-  return (body, key) => {
-    functionsByBody[body] ??= memoize((bodyKey) => compute(body, bodyKey), maxEntryCount);
-    return functionsByBody[body](key);
-  };
+/** Caches the pure function `compute(group, key)`, with `maxEntryCount` entries for each group. */
+export function memoizeByGroup(compute, maxEntryCount) {
+  const getGroupFunction = memoize(
+    (group) => memoize((key) => compute(group, key), maxEntryCount),
+    MAX_GROUP_COUNT,
+  );
+  return (group, key) => getGroupFunction(group)(key);
 }

@@ -1,4 +1,4 @@
-import { memoize, memoizeByBody } from '../memoize';
+import { memoize, memoizeByGroup } from '../memoize';
 
 test('computes each key once, even if its result is null', () => {
   const compute = jest.fn(() => null);
@@ -17,7 +17,7 @@ test('evicts the oldest entry when full', () => {
 });
 
 test('keeps a separate cache for each body', () => {
-  const getLabel = memoizeByBody((body, key) => `${body} ${key}`, 2);
+  const getLabel = memoizeByGroup((body, key) => `${body} ${key}`, 2);
 
   expect([getLabel('Sun', 1), getLabel('Moon', 1)]).toEqual(['Sun 1', 'Moon 1']);
 });
