@@ -15,7 +15,7 @@ const TICKS_PATH = buildRadialPath(listAngles({ step: 6, count: 60 }), 116, 120)
 
 /** Translucent shadows on both sides of the true terminator add up to a soft edge. */
 const TERMINATOR_SHIFTS = [-0.09, -0.06, -0.04, -0.02, 0, 0.02, 0.05];
-const SHADOW_LAYER_OPACITY = 0.29;
+const SHADOW_LAYER_OPACITY = 0.24;
 
 function shiftTerminator({ illumination, phaseAngle }, shift) {
   return { illumination: illumination * (1 + shift * (1 - illumination)), phaseAngle };
@@ -37,7 +37,7 @@ export function MoonDisc({ phase, size }) {
             <Path
               key={shift}
               d={buildMoonShadowPath(shiftTerminator(phase, shift), SHADOW_RADIUS)}
-              fill={COLORS.heroStart}
+              fill={COLORS.moonNight}
               fillOpacity={SHADOW_LAYER_OPACITY}
             />
           ))}
