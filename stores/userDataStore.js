@@ -2,10 +2,15 @@ import { createStore } from 'zustand/vanilla';
 import { deleteUserData, readUserData, replaceUserData } from '../database/userDataRepository';
 import { MAX_BACKUP_BYTES, parseBackup, serializeBackup } from '../engine/backup/backupFile';
 
-const FRAME_DURATION_MS = 17;
+const TWO_FRAMES_MS = 34;
 
-/** Lets the progress indicator be drawn before synchronous work blocks the JavaScript thread. */
-const waitForFrame = () => new Promise((resolve) => setTimeout(resolve, FRAME_DURATION_MS));
+/**
+ * Lets the progress indicator be drawn before synchronous work blocks the JavaScript thread. The
+ * first timer fires after React has rendered it, however long that takes.
+ */
+function waitForPaint() {
+  return new Promise((resolve) => setTimeout(() => setTimeout(resolve, TWO_FRAMES_MS)));
+}
 
 /**
  * Owns the operations on all of the user's data: backup, restore and deletion. One runs at a time;
@@ -29,7 +34,7 @@ export function createUserDataStore({ services, database, enqueueTask, stores })
       }
       set({ runningOperation: operationName, outcome: null, pickedBackup: null });
       try {
-        await waitForFrame();
+        await waitForPaint();
         await performOperation();
       } catch {
         set({ outcome: { code: `${operationName}Failed` } });

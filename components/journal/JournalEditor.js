@@ -9,8 +9,7 @@ import { useJournalStore } from '../../hooks/useStores';
 import { Overline, Title } from '../ui/AppText';
 import { Button, TextButton } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { FormContent, Screen } from '../ui/Screen';
-import { StackHeader } from '../ui/ScreenHeader';
+import { FormContent } from '../ui/Screen';
 import { JournalSaveBanner } from './JournalSaveBanner';
 import { MoodPicker } from './MoodPicker';
 import { NoteField } from './NoteField';
@@ -41,8 +40,7 @@ export function JournalEditor({ date }) {
   }
 
   return (
-    <Screen>
-      <StackHeader title="Journal" />
+    <>
       <FormContent>
         <View>
           <Overline>{formatNearbyDate(date, 'full')}</Overline>
@@ -71,6 +69,6 @@ export function JournalEditor({ date }) {
           onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
