@@ -70,5 +70,5 @@ export function TransitPeriod({ hit, day: { reading, natalChart } }) {
 const styles = StyleSheet.create({
   timeline: { gap: SPACING.sm, marginTop: SPACING.sm },
   milestones: { flexDirection: 'row', gap: SPACING.xs },
-  milestone: { flex: 1 },
+  milestone: { flexGrow: 1, flexShrink: 1 },
 });
