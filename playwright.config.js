@@ -19,6 +19,7 @@ const screenshotProjects = Object.entries(VIEWPORTS).map(([name, viewport]) => (
 module.exports = defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,
