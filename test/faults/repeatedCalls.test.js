@@ -90,7 +90,7 @@ test('a reminder change that awaits permission does not outlive Delete all data'
   app.reminderStore.getState().updatePreferences({ dailyEnabled: true });
   jest.useFakeTimers();
   app.userDataStore.getState().deleteAllData();
-  await jest.runOnlyPendingTimersAsync();
+  await jest.runAllTimersAsync();
   jest.useRealTimers();
 
   resolvePermission('granted');
