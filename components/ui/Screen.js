@@ -47,7 +47,6 @@ export function ListContent({ hasTabBar, ...listProps }) {
       {...useScrollProps({ hasTabBar, gap: 0 })}
       initialNumToRender={6}
       maxToRenderPerBatch={6}
-      windowSize={5}
       keyboardDismissMode="on-drag"
       {...listProps}
     />
