@@ -20,6 +20,7 @@ export const OFFSET_ERRORS = {
   outOfRange: 'The offset must be between −720 and +840 minutes (UTC−12 to UTC+14).',
   probablyHours:
     'That looks like hours. Add the minutes, as in −4:00, or type minutes, as in −240.',
+  ambiguousUnit: 'That could be hours or minutes. Add a colon, as in +5:30, or “min” for minutes.',
 };
 
 /** Messages by the location service's status. */

@@ -3,6 +3,8 @@ import { MAX_UTC_OFFSET_MINUTES } from './limits';
 import { applySign, DECIMAL_SOURCE, splitSign } from './numberText';
 
 const MAX_OFFSET_HOURS = MAX_UTC_OFFSET_MINUTES / minutesInHour;
+/** Every time zone in use today is offset by a multiple of this. */
+const ZONE_STEP_MINUTES = 15;
 
 const PARENTHESIZED_PATTERN = /^\((.+)\)$/;
 const UTC_PREFIX_PATTERN = /^(utc|gmt) ?/;
@@ -17,6 +19,8 @@ const HOURS_PATTERN = /^(\d{1,2})(?:\.(\d+))? ?(h|hrs?|hours?)?$/;
 const MINUTES_PATTERN = new RegExp(`^(${DECIMAL_SOURCE}) ?(m|mins?|minutes?)?$`);
 /** 053 is more probably an incomplete 0530 than a count of minutes. */
 const ZERO_PADDED_PATTERN = /^0\d\d/;
+/** 400, 530 or 545, which can be 4:00, 5:30 or 5:45 without the colon. */
+const COLONLESS_CLOCK_PATTERN = /^\d(00|30|45)$/;
 
 /** "5.30" and "5.45" are common spellings of 5:30 and 5:45. Any other fraction is ambiguous. */
 const MINUTES_BY_HOUR_FRACTION = { 0: 0, '00': 0, 25: 15, 30: 30, 45: 45, 5: 30, 50: 30, 75: 45 };
@@ -42,6 +46,9 @@ function parseMinutes(unsignedText, hasUtcPrefix) {
   const value = Number(digits);
   if (unit || value === 0) return { value };
   if (hasUtcPrefix || ZERO_PADDED_PATTERN.test(digits)) return { errorCode: 'malformed' };
+  if (COLONLESS_CLOCK_PATTERN.test(digits) && value % ZONE_STEP_MINUTES !== 0) {
+    return { errorCode: 'ambiguousUnit' };
+  }
   return value <= MAX_OFFSET_HOURS ? { errorCode: 'probablyHours' } : { value };
 }
 

@@ -38,7 +38,7 @@ export function parseLongitude(text) {
 
 /**
  * Parses minutes ahead of UTC.
- * Error codes: 'empty', 'malformed', 'outOfRange', 'probablyHours'.
+ * Error codes: 'empty', 'malformed', 'outOfRange', 'probablyHours', 'ambiguousUnit'.
  */
 export function parseUtcOffset(text) {
   return parseTypedNumber(text, {

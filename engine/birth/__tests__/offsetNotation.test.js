@@ -8,6 +8,8 @@ test.each([
   ['-720', -720],
   ['+840', 840],
   ['9 min', 9],
+  ['-300', -300],
+  ['-400 min', -400],
   ['-4:00', -240],
   ['+05:30', 330],
   ['-0:44:30', -44.5],
@@ -34,6 +36,13 @@ test.each(['-4', '+1', '5.5', '+05', '14', '-14'])(
   'refuses %s, which probably means hours',
   (text) => {
     expect(parseUtcOffset(text)).toEqual({ errorCode: 'probablyHours' });
+  },
+);
+
+test.each(['-400', '-500', '+100', '+530', '545', '-230'])(
+  'refuses %s, which can be hours without a colon or minutes',
+  (text) => {
+    expect(parseUtcOffset(text)).toEqual({ errorCode: 'ambiguousUnit' });
   },
 );
 

@@ -8,6 +8,7 @@ const ERROR_CODES = [
   'wrongAxis',
   'conflictingSign',
   'probablyHours',
+  'ambiguousUnit',
 ];
 
 const textArbitrary = fc.oneof(
