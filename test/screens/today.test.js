@@ -1,7 +1,12 @@
 import { screen, within } from '@testing-library/react-native';
 import { launchApp, listSavedDates, readStoredData, relaunchApp } from '../support/renderApp';
 import { listButtonLabels, queryTab } from '../support/screenQueries';
-import { pressButton, reopenFromBackground, selectTab } from '../support/userActions';
+import {
+  performAction,
+  pressButton,
+  reopenFromBackground,
+  selectTab,
+} from '../support/userActions';
 
 describe('the date stepper', () => {
   test('shows tomorrow in place without saving it', async () => {
@@ -38,6 +43,14 @@ describe('the date stepper', () => {
     await launchApp();
     await pressButton('Next day');
     await selectTab('Today');
+
+    expect(screen.getByText('Saturday, January 9')).toBeVisible();
+  });
+
+  test('returns to today when a notification is tapped in the foreground', async () => {
+    const { notifier } = await launchApp();
+    await pressButton('Next day');
+    await performAction(notifier.tapNotification);
 
     expect(screen.getByText('Saturday, January 9')).toBeVisible();
   });
