@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useNatalChart, useProfile } from '../../hooks/useStores';
@@ -12,8 +13,9 @@ import { WheelPanel } from './WheelPanel';
 
 export function ChartView() {
   const dateFormat = useDateFormat();
-  const natalChart = useNatalChart();
-  const profile = useProfile();
+  // Both change while another screen covers this one, whose response must not wait for the wheel.
+  const natalChart = useDeferredValue(useNatalChart());
+  const profile = useDeferredValue(useProfile());
 
   return (
     <FadeUpGroup>

@@ -1,3 +1,4 @@
+import { Fragment, memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import GLOSSARY from '../../content/glossary.json';
@@ -11,19 +12,26 @@ import { Row } from '../ui/Row';
 
 const VISIBLE_TERM_COUNT = 8;
 
+const TermDefinition = memo(function TermDefinition({ termKey }) {
+  const { term, definition } = GLOSSARY[termKey];
+  return (
+    <View style={styles.term}>
+      <Row>
+        {termKey in ASPECTS && <Glyph name={termKey} color={getAspectColor(termKey)} />}
+        <Heading variant="subheading">{term}</Heading>
+      </Row>
+      <Paragraph>{definition}</Paragraph>
+    </View>
+  );
+});
+
 /** The definitions of `termKeys`, or of the whole glossary. */
 export function TermList({ termKeys = Object.keys(GLOSSARY) }) {
   return useIncrementalList(termKeys, VISIBLE_TERM_COUNT).map((termKey, index) => (
-    <View key={termKey}>
+    <Fragment key={termKey}>
       {index > 0 && <Divider />}
-      <View style={styles.term}>
-        <Row>
-          {termKey in ASPECTS && <Glyph name={termKey} color={getAspectColor(termKey)} />}
-          <Heading variant="subheading">{GLOSSARY[termKey].term}</Heading>
-        </Row>
-        <Paragraph>{GLOSSARY[termKey].definition}</Paragraph>
-      </View>
-    </View>
+      <TermDefinition termKey={termKey} />
+    </Fragment>
   ));
 }
 
