@@ -16,6 +16,7 @@ export function PickerField({ label, icon, valueText, error, disabled, ...picker
     title: label,
     ...pickerOptions,
   });
+  const shownError = pickerError ?? error;
 
   return (
     <View style={styles.container}>
@@ -23,7 +24,7 @@ export function PickerField({ label, icon, valueText, error, disabled, ...picker
         label={`${label}, ${valueText ?? 'not chosen'}`}
         disabled={disabled}
         onPress={openPicker}
-        style={[fieldStyles.frame, error && fieldStyles.invalid, styles.field]}
+        style={[fieldStyles.frame, shownError && fieldStyles.invalid, styles.field]}
       >
         <RowFill gap={0}>
           <Caption style={styles.label}>{label}</Caption>
@@ -36,7 +37,7 @@ export function PickerField({ label, icon, valueText, error, disabled, ...picker
         </RowFill>
         {!disabled && !isCompact && <Icon name={icon} size={19} />}
       </ScalePressable>
-      <FieldMessage error={pickerError ?? error} />
+      <FieldMessage error={shownError} />
       {pickerElement}
     </View>
   );

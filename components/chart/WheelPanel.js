@@ -28,6 +28,9 @@ export function WheelPanel({ natalChart }) {
   } = useCalculation(
     useCallback(() => (instantUtc ? computeSkyOverview({ instantUtc }).planets : []), [instantUtc]),
   );
+  const hint = hasTransits
+    ? 'The outer ring is where the planets are now.'
+    : 'Tap a planet to see what it means for you.';
 
   return (
     <>
@@ -37,18 +40,17 @@ export function WheelPanel({ natalChart }) {
         size={Math.min(contentWidth + SPACING.lg, MAX_WHEEL_SIZE)}
         onSelectBody={openNatalPoint}
       />
-      {hasFailed && <CalculationFailureBanner onRetry={retry} />}
       <SegmentedControl
         label="Wheel"
         options={WHEEL_OPTIONS}
         value={hasTransits}
         onChange={setHasTransits}
       />
-      <Caption isCentered>
-        {hasTransits
-          ? 'The outer ring is where the planets are now.'
-          : 'Tap a planet to see what it means for you.'}
-      </Caption>
+      {hasFailed ? (
+        <CalculationFailureBanner onRetry={retry} />
+      ) : (
+        <Caption isCentered>{hint}</Caption>
+      )}
     </>
   );
 }

@@ -32,7 +32,11 @@ function PeriodTimeline({ hit, reading, natalChart }) {
     }, [hit, reading, natalChart]),
   );
   if (hasFailed) {
-    return <RetryBanner message="Could not compute this transit’s dates." onRetry={retry} />;
+    return (
+      <View style={styles.timeline}>
+        <RetryBanner message="Could not compute this transit’s dates." onRetry={retry} />
+      </View>
+    );
   }
 
   const { instantUtc, period } = value;

@@ -28,7 +28,7 @@ export function Banner({ variant = 'info', icon, title, message, actions = [] })
         {actions.length > 0 && (
           <Row gap={SPACING.xl} isWrapping style={styles.actions}>
             {actions.map((action) => (
-              <TextButton key={action.label} {...action} />
+              <TextButton key={action.label} {...action} style={styles.action} />
             ))}
           </Row>
         )}
@@ -51,4 +51,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   actions: { marginBottom: -SPACING.sm },
+  action: { justifyContent: 'flex-start' },
 });

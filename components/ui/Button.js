@@ -37,10 +37,11 @@ export function TextButton({
   spokenLabel = label,
   icon,
   color = COLORS.goldLight,
+  style,
   ...props
 }) {
   return (
-    <ScalePressable label={spokenLabel} style={styles.textButton} {...props}>
+    <ScalePressable label={spokenLabel} style={[styles.textButton, style]} {...props}>
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText variant="bodyStrong" color={color} style={styles.label}>
         {label}
