@@ -32,6 +32,13 @@ function getCityIndexLoader({ hasUnknownZones, isDatasetFailing }) {
   return hasUnknownZones ? () => ({ ...loadCityIndex(), zoneNames: [] }) : loadCityIndex;
 }
 
+/** Only a system dialog can fail to open, so the failing picker is of that kind. */
+function getDatePicker({ isPickerFailing }) {
+  return isPickerFailing
+    ? { presentation: 'dialog', open: async () => throwScenarioError() }
+    : { presentation: 'inline', Picker: BrowserDatePicker };
+}
+
 /** Returns the browser's stand-ins for the device services, with the faults in `settings`. */
 export async function createPreviewServices(settings) {
   const { arePermissionsDenied, isDatabaseFailing, isShareFailing, isWriteFailing } = settings;
@@ -53,7 +60,7 @@ export async function createPreviewServices(settings) {
     location: {
       getPosition: async () => (arePermissionsDenied ? { status: 'denied' } : SAMPLE_POSITION),
     },
-    datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
+    datePicker: getDatePicker(settings),
     files: isShareFailing ? { ...browserFiles, captureImage: throwScenarioError } : browserFiles,
     authenticator: {
       isAvailable: async () => !arePermissionsDenied,

@@ -22,6 +22,7 @@ export const SCENARIOS = {
   'failing-calculation': { ...SAMPLE, isCalculationFailing: true },
   'failing-write': { isWriteFailing: true },
   'failing-database': { isDatabaseFailing: true },
+  'failing-picker': { isPickerFailing: true },
   'failing-share': { ...SAMPLE, isShareFailing: true },
   'newer-schema': { hasNewerSchema: true },
   'unknown-zones': { hasUnknownZones: true },

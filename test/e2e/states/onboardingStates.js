@@ -19,6 +19,11 @@ export const ONBOARDING_STATES = {
   welcome: { scenario: 'fresh' },
   'birth-empty': FORM,
   'birth-date-picker': { ...FORM, interact: (page) => pressButton(page, /^Birth date/) },
+  'birth-picker-failure': {
+    ...FORM,
+    scenario: 'failing-picker',
+    interact: (page) => pressButton(page, /^Birth date/),
+  },
   'birth-search': { ...FORM, interact: (page) => searchCity(page, 'portland') },
   'birth-search-no-result': { ...FORM, interact: (page) => searchCity(page, 'qqqq') },
   'birth-dataset-failure': {
@@ -47,6 +52,13 @@ export const ONBOARDING_STATES = {
       await fillField(page, 'Latitude', '95');
       await fillField(page, 'Longitude', '74,01 W');
       await fillField(page, 'UTC offset', '-4');
+    },
+  },
+  'birth-ambiguous-offset': {
+    ...FORM,
+    async interact(page) {
+      await selectOption(page, 'Enter coordinates');
+      await fillField(page, 'UTC offset', '+530');
     },
   },
   'birth-repeated-time': {

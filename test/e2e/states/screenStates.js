@@ -1,3 +1,4 @@
+import { EPHEMERIS_FAILURE_STATES } from './ephemerisFailureStates';
 import { ONBOARDING_STATES } from './onboardingStates';
 import { SETTINGS_STATES } from './settingsStates';
 import { TAB_STATES } from './tabStates';
@@ -6,5 +7,6 @@ import { TAB_STATES } from './tabStates';
 export const SCREEN_STATES = Object.entries({
   ...ONBOARDING_STATES,
   ...TAB_STATES,
+  ...EPHEMERIS_FAILURE_STATES,
   ...SETTINGS_STATES,
 });
