@@ -121,6 +121,16 @@ describe('any file that passes validation', () => {
       expect(await restoreBackup(await launchEmptyApp(), text)).toEqual({ code: 'restored' });
     }));
 
+  test('leaves reminders that the next launch can schedule', () =>
+    checkValidFiles(async (text) => {
+      const emptyApp = await launchEmptyApp();
+      await restoreBackup(emptyApp, text);
+
+      const { reminderStore } = await relaunchStores(emptyApp, { nowUtc: '2027-01-10T17:00:00Z' });
+
+      expect(reminderStore.getState().hasUpdateFailed).toBe(false);
+    }));
+
   test('leaves an app whose next reading and chart can be backed up', () =>
     checkValidFiles(async (text) => {
       const emptyApp = await launchEmptyApp();
