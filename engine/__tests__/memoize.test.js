@@ -16,8 +16,8 @@ test('evicts the oldest entry when full', () => {
   expect(compute.mock.calls).toEqual([[1], [2], [3], [1]]);
 });
 
-test('keeps a separate cache for each body', () => {
-  const getLabel = memoizeByGroup((body, key) => `${body} ${key}`, 2);
+test('keeps a separate cache for each group', () => {
+  const getLabel = memoizeByGroup((group, key) => `${group} ${key}`, 2);
 
   expect([getLabel('Sun', 1), getLabel('Moon', 1)]).toEqual(['Sun 1', 'Moon 1']);
 });
